@@ -1,0 +1,1 @@
+export { createSkinSearch, MAX_QUERY_LENGTH } from './skin-search';

@@ -1,0 +1,99 @@
+import { type Clock, DAY_MS, MINUTE_MS, SECOND_MS } from '@vitrine/core';
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Database } from '../../db/tables';
+import type { CatalogCache } from '../catalog-cache';
+import {
+  type CatalogState,
+  readCatalogState,
+  saveRecords,
+  withRefreshLock,
+} from '../catalog-repository';
+import type { CatalogHost } from './catalog-host';
+import type { GameVersionTracker } from './game-version-tracker';
+import { parseCatalog } from './parse-catalog';
+
+const MAX_CATALOG_AGE_MS = 7 * DAY_MS;
+const UNKNOWN_ID_THROTTLE_MS = 10 * MINUTE_MS;
+const MIN_RETRY_DELAY_MS = SECOND_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+interface Dependencies {
+  database: Database;
+  host: CatalogHost;
+  cache: CatalogCache;
+  gameVersion: GameVersionTracker;
+  clock: Clock;
+  log: FastifyBaseLogger;
+}
+
+export function createCatalogRefresher({
+  database,
+  host,
+  cache,
+  gameVersion,
+  clock,
+  log,
+}: Dependencies) {
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let retryAt = 0;
+
+  function isOlderThan(time: Date | null, ageMs: number): boolean {
+    return time === null || clock.now() - time.getTime() >= ageMs;
+  }
+
+  function hasGameChanged(state: CatalogState): boolean {
+    const version = gameVersion.getLatestVersion();
+    if (!version) return false;
+    return (
+      version.manifestId !== state.manifestId || version.riotClientVersion !== state.clientVersion
+    );
+  }
+
+  function findRefreshReason(state: CatalogState) {
+    if (isOlderThan(state.refreshedAt, MAX_CATALOG_AGE_MS)) return 'age';
+    if (hasGameChanged(state)) return 'gameVersion';
+    // An id that the cache lacks may be among stored records that it has not loaded yet.
+    const isCacheCurrent = cache.getState().recordsRevision === state.recordsRevision;
+    const isThrottled = !isOlderThan(state.unknownIdRefreshedAt, UNKNOWN_ID_THROTTLE_MS);
+    return cache.getLookup().hasMissed() && isCacheCurrent && !isThrottled ? 'unknownId' : null;
+  }
+
+  async function refreshCatalog(transaction: Database): Promise<void> {
+    // Another instance may have refreshed since the last poll, or may know a newer version.
+    await gameVersion.checkVersion();
+    const state = await readCatalogState(transaction);
+    const reason = findRefreshReason(state);
+    if (!reason) return;
+
+    const version = gameVersion.getLatestVersion();
+    const { records, skippedRowCount } = parseCatalog(await host.fetchRows());
+    if (records.skins.length === 0 || records.tiers.length === 0) {
+      throw new Error('The catalog host returned no valid skins or no valid tiers');
+    }
+
+    const now = new Date(clock.now());
+    await saveRecords(transaction, records, {
+      manifestId: version?.manifestId ?? state.manifestId,
+      clientVersion: version?.riotClientVersion ?? state.clientVersion,
+      refreshedAt: now,
+      unknownIdRefreshedAt: reason === 'unknownId' ? now : state.unknownIdRefreshedAt,
+    });
+    log.info({ reason, skinCount: records.skins.length, skippedRowCount }, 'Catalog refreshed');
+  }
+
+  return {
+    async refreshIfDue(): Promise<void> {
+      await gameVersion.pollVersion();
+      if (clock.now() < retryAt || !findRefreshReason(cache.getState())) return;
+      try {
+        await withRefreshLock(database, refreshCatalog);
+        retryDelayMs = MIN_RETRY_DELAY_MS;
+      } catch (error) {
+        retryAt = clock.now() + retryDelayMs;
+        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+        throw error;
+      }
+    },
+  };
+}

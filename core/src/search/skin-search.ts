@@ -1,7 +1,8 @@
 import type { Skin } from '../schemas/catalog';
 import { findMatches, rankMatches } from './matches';
-import { buildPrefixIndex } from './prefix-index';
-import { createSearchDocument } from './search-document';
+import { buildSearchIndex } from './search-index';
+import { createQuery } from './query';
+import { createSearchDocuments } from './search-document';
 import { correctSpacing } from './spacing-corrections';
 import { correctAmbiguousWords, correctSpelling } from './spelling-corrections';
 import { tokenizeText } from './tokenize';
@@ -11,19 +12,16 @@ export const MAX_QUERY_LENGTH = 80;
 
 /** Indexes `skins`, and returns a function that gives all matches of a query, best first. */
 export function createSkinSearch(skins: readonly Skin[]): (query: string) => Skin[] {
-  const index = buildPrefixIndex(skins.map(createSearchDocument));
+  const index = buildSearchIndex(createSearchDocuments(skins));
 
   return (query) => {
     const words = tokenizeText(query.slice(0, MAX_QUERY_LENGTH));
-    const literalMatches = findMatches(
-      index,
-      words.map((word) => [word]),
-    );
+    const literalMatches = findMatches(index, createQuery(words, 0));
     const corrections =
       literalMatches.length > 0
         ? correctAmbiguousWords(index, words)
         : [...correctSpelling(index, words), ...correctSpacing(index, words)];
     const correctedMatches = corrections.flatMap((correction) => findMatches(index, correction));
-    return [...new Set([...rankMatches(literalMatches), ...rankMatches(correctedMatches)])];
+    return rankMatches(literalMatches.concat(correctedMatches));
   };
 }

@@ -1,42 +1,48 @@
-import type { Query } from './matches';
-import type { PrefixIndex } from './prefix-index';
+import { isPrefix, isTerm, type SearchIndex } from './search-index';
+import { createQuery, type Query } from './query';
 
-/** Returns the queries that differ from `words` by one missing, stray or misplaced space. */
-export function correctSpacing(index: PrefixIndex, words: readonly string[]): Query[] {
-  const corrections = words.flatMap((word, position) => {
-    const replaceWords = (count: number, replacement: string[]) => [
-      ...words.slice(0, position),
-      ...replacement,
-      ...words.slice(position + count),
-    ];
-    const withSpaceAdded = listSplits(index, word).map((split) => replaceWords(1, split));
-    const nextWord = words[position + 1];
-    if (nextWord === undefined) return withSpaceAdded;
+/** Returns the queries that undo one typo which changed where `words` begin and end. */
+export function correctSpacing(index: SearchIndex, words: readonly string[]): Query[] {
+  const corrections: string[][] = [];
+  words.forEach((word, position) => {
+    const before = words.slice(0, position);
+    const after = words.slice(position + 1);
 
-    const joinedWord = word + nextWord;
-    const withSpaceRemoved = replaceWords(2, [joinedWord]);
-    const withSpaceMoved = listSplits(index, joinedWord).map((split) => replaceWords(2, split));
-    return [...withSpaceAdded, withSpaceRemoved, ...withSpaceMoved];
+    // A missing space: "reavervandal".
+    for (const split of listSplits(index, word)) corrections.push([...before, ...split, ...after]);
+
+    // A stray or misplaced space: "rea ver", "reaverv andal".
+    const [nextWord, ...afterNext] = after;
+    if (nextWord) {
+      const joinedWord = word + nextWord;
+      for (const replacement of [[joinedWord], ...listSplits(index, joinedWord)]) {
+        corrections.push([...before, ...replacement, ...afterNext]);
+      }
+    }
+
+    // A stray letter that punctuation made into a word: "c.exe vandal".
+    const otherWords = [...before, ...after];
+    if (word.length === 1 && otherWords.every((otherWord) => isTerm(index, otherWord))) {
+      corrections.push(otherWords);
+    }
   });
 
   return corrections
-    .filter((correction) => correction.every((word) => index.has(word)))
-    .map((correction) => correction.map((word) => [word]));
+    .filter((correction) => correction.every((word) => isPrefix(index, word)))
+    .map((correction) => createQuery(correction, 1));
 }
 
 /** Returns the ways to split `word` into a complete term and a remainder. */
-function listSplits(index: PrefixIndex, word: string): string[][] {
+function listSplits(index: SearchIndex, word: string): string[][] {
   const splits: string[][] = [];
   for (let length = 1; length < word.length; length++) {
     const head = word.slice(0, length);
-    const entry = index.get(head);
-    if (!entry) break;
-    if (!entry.isTerm) continue;
+    if (!isTerm(index, head)) continue;
+    splits.push([head, word.slice(length)]);
 
-    const tail = word.slice(length);
-    splits.push([head, tail]);
-    // A letter typed instead of the space, as in "reavernvandal".
-    if (tail.length > 1) splits.push([head, tail.slice(1)]);
+    // A letter typed instead of the space: "reavernvandal".
+    const tail = word.slice(length + 1);
+    if (isTerm(index, tail)) splits.push([head, tail]);
   }
   return splits;
 }

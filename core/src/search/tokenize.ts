@@ -1,5 +1,6 @@
 const MARKS_AND_APOSTROPHES = /[\p{M}'`‘’ʼ]/gu;
 const WORD = /[\p{L}\p{N}]+/gu;
+const PLAIN_TEXT = /^[A-Za-z0-9 ]*$/;
 
 /** Splits `text` at spaces and punctuation into lowercase words without accents or apostrophes. */
 export function tokenizeText(text: string): string[] {
@@ -14,6 +15,7 @@ export function tokenizeText(text: string): string[] {
 
 /** Returns the words that omitted punctuation creates: "prime20" and "20" for "Prime//2.0". */
 export function listCompoundWords(text: string): string[] {
+  if (PLAIN_TEXT.test(text)) return [];
   return text.split(' ').flatMap((segment) => {
     const words = tokenizeText(segment);
     return words.slice(0, -1).map((_, index) => words.slice(index).join(''));

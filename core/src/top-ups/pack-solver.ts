@@ -1,3 +1,4 @@
+import { computeMaxCount, createTotalsBound, type PricedAmount } from './pack-bounds';
 import type { Totals, TotalsComparator } from './totals';
 
 export interface PackItem<Pack> {
@@ -18,28 +19,16 @@ export interface SolverOptions {
   maxPackCount?: number;
 }
 
-interface PricedPack<Pack> {
+interface PricedPack<Pack> extends PricedAmount {
   pack: Pack;
-  amount: number;
-  /** A positive integer. */
-  price: number;
-}
-
-/** One level of the search tree: a pack, and a summary of it and all smaller packs. */
-interface Level<Pack> extends PricedPack<Pack> {
-  /** The pack with the lowest price per unit. */
-  bestValuePack: PricedPack<Pack>;
-  /** The greatest common divisor of the prices. */
-  priceStep: number;
-  next: Level<Pack> | null;
 }
 
 /**
  * Finds the best combinations of `packs` that reach `targetAmount` and have no droppable pack.
  *
- * Branch and bound: each level fixes the count of one pack, largest pack first. A branch ends with
- * the first pack that reaches the target. That pack is the smallest in the combination and is
- * needed, so no pack can be dropped. Complete ties go to the combination with larger packs.
+ * Branch and bound: each level of the search tree fixes the count of one pack, largest pack first.
+ * A branch ends with the first pack that reaches the target. That pack is needed and is the
+ * smallest in the combination, so no pack can be dropped.
  */
 export function findBestCombinations<Pack>(
   targetAmount: number,
@@ -49,52 +38,45 @@ export function findBestCombinations<Pack>(
   if (!Number.isFinite(targetAmount)) {
     throw new RangeError(`targetAmount must be a finite number, received ${targetAmount}`);
   }
+  if (targetAmount <= 0) return [];
+
+  const sortedPacks = [...packs].sort((left, right) => right.amount - left.amount);
+  const levels = sortedPacks.map((pack, depth) => ({
+    pack,
+    maxCount: computeMaxCount(pack, packs, limit),
+    computeBound: createTotalsBound(targetAmount, sortedPacks.slice(depth)),
+  }));
   let best: Combination<Pack>[] = [];
 
-  function isCompetitive(totals: Totals): boolean {
+  function canImproveBest(totals: Totals): boolean {
     if (totals.price > maxPrice || totals.packCount > maxPackCount) return false;
     const worstKept = best[limit - 1];
     return !worstKept || compare(totals, worstKept) < 0;
   }
 
-  function searchLevel(level: Level<Pack>, partial: Combination<Pack>): void {
-    const missingAmount = targetAmount - partial.amount;
-    if (!isCompetitive(computeOptimisticTotals(level, partial, missingAmount))) return;
+  function searchLevel(depth: number, partial: Combination<Pack>): void {
+    const level = levels[depth];
+    if (!level) return;
+    const sufficientCount = Math.ceil((targetAmount - partial.amount) / level.pack.amount);
+    const complete = addPacks(partial, level.pack, sufficientCount);
+    if (canImproveBest(complete)) best = [...best, complete].sort(compare).slice(0, limit);
 
-    const sufficientCount = Math.ceil(missingAmount / level.amount);
-    const complete = addPacks(partial, level, sufficientCount);
-    if (isCompetitive(complete)) best = [...best, complete].sort(compare).slice(0, limit);
-
-    if (!level.next) return;
-    for (let count = sufficientCount - 1; count >= 0; count--) {
-      searchLevel(level.next, addPacks(partial, level, count));
+    const nextLevel = levels[depth + 1];
+    if (!nextLevel) return;
+    const branches = [];
+    for (let count = Math.min(sufficientCount - 1, level.maxCount); count >= 0; count--) {
+      const combination = addPacks(partial, level.pack, count);
+      branches.push({ combination, bound: nextLevel.computeBound(combination) });
+    }
+    // The most promising branch goes first, so that its results prune the others.
+    branches.sort((left, right) => compare(left.bound, right.bound));
+    for (const { combination, bound } of branches) {
+      if (canImproveBest(bound)) searchLevel(depth + 1, combination);
     }
   }
 
-  const firstLevel = buildLevels(packs);
-  if (firstLevel && targetAmount > 0) {
-    searchLevel(firstLevel, { items: [], amount: 0, price: 0, packCount: 0 });
-  }
+  searchLevel(0, { items: [], amount: 0, price: 0, packCount: 0 });
   return best;
-}
-
-/** Returns totals that no completion of `partial` with the packs from `level` down can beat. */
-function computeOptimisticTotals<Pack>(
-  level: Level<Pack>,
-  partial: Totals,
-  missingAmount: number,
-): Totals {
-  const { bestValuePack, priceStep } = level;
-  // No unit costs less than in the best-value pack, and any sum of prices is a multiple of the step.
-  const minStepCount = Math.ceil(
-    (missingAmount * (bestValuePack.price / priceStep)) / bestValuePack.amount,
-  );
-  return {
-    price: partial.price + minStepCount * priceStep,
-    // No remaining pack is larger than this level's.
-    packCount: partial.packCount + Math.ceil(missingAmount / level.amount),
-    amount: Infinity,
-  };
 }
 
 function addPacks<Pack>(
@@ -109,27 +91,4 @@ function addPacks<Pack>(
     price: combination.price + count * price,
     packCount: combination.packCount + count,
   };
-}
-
-/** Links `packs` from largest to smallest, and returns the largest one's level. */
-function buildLevels<Pack>(packs: readonly PricedPack<Pack>[]): Level<Pack> | null {
-  return [...packs]
-    .sort((left, right) => right.amount - left.amount)
-    .reduceRight<Level<Pack> | null>(
-      (next, pack) => ({
-        ...pack,
-        bestValuePack: next && isBetterValue(next.bestValuePack, pack) ? next.bestValuePack : pack,
-        priceStep: computeGcd(pack.price, next?.priceStep ?? 0),
-        next,
-      }),
-      null,
-    );
-}
-
-function isBetterValue<Pack>(left: PricedPack<Pack>, right: PricedPack<Pack>): boolean {
-  return left.price * right.amount < right.price * left.amount;
-}
-
-function computeGcd(left: number, right: number): number {
-  return right === 0 ? left : computeGcd(right, left % right);
 }

@@ -87,7 +87,10 @@ describe('cheapestTopUps', () => {
   });
 
   it('solves a shortfall of millions', () => {
-    expect(formatItems(cheapestTopUps(4_400_001, USD_PACKS)[0])).toBe('400 x 11000 + 1 x 475');
+    // Two 5,350 packs cost one cent less than the 400th 11,000 pack.
+    expect(formatItems(cheapestTopUps(4_400_001, USD_PACKS)[0])).toBe(
+      '399 x 11000 + 2 x 5350 + 1 x 475',
+    );
   });
 
   it('rejects packs of several currencies', () => {

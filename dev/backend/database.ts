@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
+
+import { getDatabaseName, getDatabaseUrl, replaceDatabaseName } from './database-url';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const UNKNOWN_DATABASE_CODE = '3D000';
+
+export async function executeSql(
+  databaseUrl: string,
+  sql: string,
+  values: unknown[] = [],
+): Promise<void> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    await client.query(sql, values);
+  } finally {
+    await client.end();
+  }
+}
+
+async function createDatabase(url: string) {
+  const maintenanceUrl = replaceDatabaseName(url, 'postgres');
+  const identifier = escapeIdentifier(getDatabaseName(url));
+  await executeSql(
+    maintenanceUrl,
+    `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+  return {
+    url,
+    drop: () => executeSql(maintenanceUrl, `DROP DATABASE ${identifier} WITH (FORCE)`),
+  };
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  try {
+    await executeSql(databaseUrl, 'SELECT 1');
+  } catch (error) {
+    if (!(error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_CODE)) throw error;
+    await createDatabase(databaseUrl);
+  }
+}
+
+/** Creates an empty database on the PostgreSQL server of `DATABASE_URL`. */
+export function createTemporaryDatabase() {
+  const databaseName = `vitrine_test_${randomBytes(6).toString('hex')}`;
+  return createDatabase(replaceDatabaseName(getDatabaseUrl(), databaseName));
+}

@@ -1,0 +1,12 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** Raises Android's 6 MB limit on the AsyncStorage database. */
+module.exports = (config, { sizeInMegabytes }) =>
+  withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeInMegabytes),
+    );
+    return gradleConfig;
+  });

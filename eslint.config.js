@@ -49,7 +49,9 @@ export default defineConfig([
   {
     files: ['core/src/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', '@/*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', '@/*'] }],
+    },
   },
   {
     files: ['{app,core,server,dev}/**/*.{ts,tsx}'],

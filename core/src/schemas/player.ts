@@ -52,7 +52,11 @@ export const battlePassSchema = z
     /** XP still needed to reach `tierCount`. */
     remainingXp: amountSchema,
     nextReward: z
-      .object({ type: itemTypeSchema, name: z.string().nullable(), imageUrl: z.string().nullable() })
+      .object({
+        type: itemTypeSchema,
+        name: z.string().nullable(),
+        imageUrl: z.string().nullable(),
+      })
       .nullable(),
     endsAt: z.iso.datetime(),
   })

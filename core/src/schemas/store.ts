@@ -2,7 +2,16 @@ import { z } from 'zod';
 
 import { amountSchema, tierSchema } from './catalog';
 
-export const itemTypeSchema = z.enum(['skin', 'buddy', 'spray', 'card', 'title', 'flex', 'currency', 'other']);
+export const itemTypeSchema = z.enum([
+  'skin',
+  'buddy',
+  'spray',
+  'card',
+  'title',
+  'flex',
+  'currency',
+  'other',
+]);
 export type ItemType = z.infer<typeof itemTypeSchema>;
 
 export const offerSchema = z.object({

@@ -1,0 +1,18 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useRuntime } from '@/hooks/use-runtime';
+import { QUERY_KEYS } from '@/services/query-keys';
+
+export function useNotificationPermission() {
+  const { services, queryClient } = useRuntime();
+  const queryKey = QUERY_KEYS.notificationPermission;
+  const { data: permission } = useQuery({
+    queryKey,
+    queryFn: () => services.notifier.getPermission(),
+  });
+  const request = useMutation({
+    mutationFn: () => services.notifier.requestPermission(),
+    onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
+  });
+  return { permission, request };
+}

@@ -1,0 +1,59 @@
+import { clsx } from 'clsx';
+import { ScrollView, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { MarketSection } from '@/navigation/routes';
+
+const TABS: { section: MarketSection; label: string }[] = [
+  { section: 'daily', label: 'Daily' },
+  { section: 'nightMarket', label: 'Night Market' },
+  { section: 'bundles', label: 'Bundles' },
+  { section: 'accessories', label: 'Accessories' },
+];
+
+interface SectionTabsProps {
+  activeSection: MarketSection;
+  onChange(section: MarketSection): void;
+}
+
+export function SectionTabs({ activeSection, onChange }: SectionTabsProps) {
+  return (
+    <View className="border-b border-rule bg-card">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View
+          role="tablist"
+          aria-label="Markets"
+          className="grow flex-row justify-between gap-1 px-4"
+        >
+          {TABS.map(({ section, label }) => {
+            const isActive = section === activeSection;
+            return (
+              <Touchable
+                key={section}
+                role="tab"
+                aria-selected={isActive}
+                onPress={() => onChange(section)}
+                className={clsx(
+                  'min-h-11 min-w-11 items-center justify-center border-b-2',
+                  isActive ? 'border-bronze' : 'border-transparent',
+                )}
+              >
+                <Text
+                  weight={isActive ? 'semibold' : 'regular'}
+                  color={isActive ? 'carbon' : 'pebble'}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

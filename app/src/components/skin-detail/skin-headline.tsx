@@ -1,0 +1,44 @@
+import { formatSelectionCost, type CostLines, type Skin, type Tier } from '@vitrine/core';
+import { View } from 'react-native';
+
+import { TierMark } from '@/components/skin/tier-mark';
+import { Text } from '@/components/ui/text';
+
+interface SkinHeadlineProps {
+  skin: Skin;
+  tier: Tier | null;
+  lines: CostLines;
+}
+
+export function SkinHeadline({ skin, tier, lines }: SkinHeadlineProps) {
+  const overline = [tier?.name, skin.collection && `${skin.collection} collection`]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-1.5">
+        <TierMark tier={tier} />
+        <Text variant="label" className="shrink">
+          {overline}
+        </Text>
+      </View>
+      <Text role="heading" variant="display">
+        {skin.name}
+      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text
+          testID="headline-cost"
+          aria-live="polite"
+          variant="title"
+          weight="medium"
+          color="bronze"
+          isTabular
+          className="shrink"
+        >
+          {formatSelectionCost(lines)}
+        </Text>
+        <Text variant="caption">Estimate</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { StoreComparison } from '@/components/share/store-comparison';
+import { TileGridSkeleton } from '@/components/skin/tile';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { LinkOffIcon, WifiOffIcon } from '@/components/ui/icons';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useRouter } from '@/hooks/use-router';
+import { useRuntime } from '@/hooks/use-runtime';
+import type { RootScreenProps } from '@/navigation/routes';
+import { hasStatus } from '@/services/api-client';
+import { QUERY_KEYS } from '@/services/query-keys';
+
+export function SharedStoreScreen({ route }: RootScreenProps<'SharedStore'>) {
+  const { shareId } = route.params;
+  const { api } = useRuntime().services;
+  const { openTab } = useRouter();
+  const { data, error, isError, refetch } = useQuery({
+    queryKey: QUERY_KEYS.sharedStore(shareId),
+    queryFn: () => api.getSharedStore(shareId),
+    gcTime: 0,
+  });
+
+  function renderContent() {
+    if (hasStatus(error, 404, 410)) {
+      return (
+        <EmptyState
+          icon={LinkOffIcon}
+          title="This share link is no longer available"
+          message="Links end with the store that they show. Ask your friend for a new one."
+        >
+          <Button label="Go to Home" onPress={() => openTab('Home')} />
+        </EmptyState>
+      );
+    }
+    if (data) return <StoreComparison store={data} />;
+    if (isError) {
+      return (
+        <EmptyState
+          icon={WifiOffIcon}
+          title="Could not open this link"
+          message="Check your connection and try again."
+        >
+          <Button label="Retry" onPress={refetch} />
+        </EmptyState>
+      );
+    }
+    return (
+      <Skeleton label="Loading the shared store">
+        <TileGridSkeleton />
+      </Skeleton>
+    );
+  }
+
+  return <Screen>{renderContent()}</Screen>;
+}

@@ -18,12 +18,14 @@ export function createTotalsBound(
     compareUnitPrices(pack, best) < 0 ? pack : best,
   );
   const largestAmount = Math.max(...packs.map((pack) => pack.amount));
+  // Any sum of amounts or of prices is a multiple of their greatest common divisor.
+  const amountStep = packs.map((pack) => pack.amount).reduce(computeGcd);
   const priceStep = packs.map((pack) => pack.price).reduce(computeGcd);
   const bestValueStepCount = bestValuePack.price / priceStep;
 
   return (partial) => {
-    const missingAmount = targetAmount - partial.amount;
-    // No unit costs less than in the best-value pack, and a sum of prices is a multiple of the step.
+    const missingAmount = Math.ceil((targetAmount - partial.amount) / amountStep) * amountStep;
+    // No unit costs less than in the best-value pack, and no pack adds more than the largest.
     const minStepCount = Math.ceil((missingAmount * bestValueStepCount) / bestValuePack.amount);
     return {
       price: partial.price + minStepCount * priceStep,

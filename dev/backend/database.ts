@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier } from 'pg';
 
 import { getDatabaseName, getDatabaseUrl, replaceDatabaseName } from './database-url';
+import { describeDatabaseError } from './describe-database-error';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_CODE = '3D000';
@@ -37,17 +38,22 @@ async function createDatabase(url: string) {
   };
 }
 
+function throwSetupError(cause: Error, databaseUrl: string): never {
+  throw new Error(describeDatabaseError(cause, databaseUrl), { cause });
+}
+
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  try {
-    await executeSql(databaseUrl, 'SELECT 1');
-  } catch (error) {
-    if (!(error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_CODE)) throw error;
-    await createDatabase(databaseUrl);
-  }
+  await executeSql(databaseUrl, 'SELECT 1')
+    .catch((error) => {
+      if (error.code !== UNKNOWN_DATABASE_CODE) throw error;
+      return createDatabase(databaseUrl);
+    })
+    .catch((error) => throwSetupError(error, databaseUrl));
 }
 
 /** Creates an empty database on the PostgreSQL server of `DATABASE_URL`. */
 export function createTemporaryDatabase() {
   const databaseName = `vitrine_test_${randomBytes(6).toString('hex')}`;
-  return createDatabase(replaceDatabaseName(getDatabaseUrl(), databaseName));
+  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
+  return createDatabase(databaseUrl).catch((error) => throwSetupError(error, databaseUrl));
 }

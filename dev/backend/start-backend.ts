@@ -12,7 +12,7 @@ import { executeSql } from './database';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** Stores depend on the date, so a fixed start gives every test run the same offers. */
-const DEFAULT_START_TIME = Date.parse('2026-12-22T12:00:00Z');
+const DEFAULT_START_TIME = Date.parse('2026-11-24T12:00:00Z');
 const FIRST_CATALOG_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** Replacing the fingerprint makes a later share of the same store create a new link. */

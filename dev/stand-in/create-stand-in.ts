@@ -35,7 +35,6 @@ export async function createStandIn({
   // The logger stays off: URLs, headers and bodies here carry tokens and cookies.
   const app = fastify({ forceCloseConnections: true });
   await app.register(cors, {
-    methods: ['GET', 'POST', 'DELETE'],
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
   });
   await app.register(cookie);

@@ -8,7 +8,7 @@ import { buildHistorySeed } from './store/history-seed';
 
 const authRequestSchema = z.object({ path: z.string().startsWith('/'), cookieHeader: z.string() });
 
-type DeviceRoute = { Params: { deviceId: string }; Body: object | undefined };
+type JarRoute = { Params: { jarId: string }; Body: Record<string, string> };
 
 /** Does for the dev entry what a browser page cannot: keep HttpOnly cookies and read redirects. */
 export function registerDeviceRoutes(app: FastifyInstance, { clock }: StandInContext): void {
@@ -35,27 +35,22 @@ export function registerDeviceRoutes(app: FastifyInstance, { clock }: StandInCon
     };
   });
 
-  app.get<DeviceRoute>(
-    '/device/:deviceId/cookies',
-    (request) => cookieJars.get(request.params.deviceId) ?? {},
+  app.get<JarRoute>(
+    '/device/:jarId/cookies',
+    (request) => cookieJars.get(request.params.jarId) ?? {},
   );
 
-  app.delete<DeviceRoute>('/device/:deviceId/cookies', (request, reply) => {
-    cookieJars.delete(request.params.deviceId);
-    return reply.code(204).send();
-  });
-
-  app.get('/device/:deviceId/web-view/playvalorant.com/*', (_request, reply) =>
+  app.get('/device/:jarId/web-view/playvalorant.com/*', (_request, reply) =>
     reply.viewAsync('web-view-event', { type: 'navigate' }),
   );
 
-  app.route<DeviceRoute>({
+  app.route<JarRoute>({
     method: ['GET', 'POST'],
-    url: '/device/:deviceId/web-view/*',
+    url: '/device/:jarId/web-view/*',
     async handler(request, reply) {
-      const { deviceId } = request.params;
-      const prefix = `/device/${deviceId}/web-view`;
-      const cookies = cookieJars.get(deviceId) ?? {};
+      const { jarId } = request.params;
+      const prefix = `/device/${jarId}/web-view`;
+      const cookies = cookieJars.get(jarId) ?? {};
       const response = await app
         .inject({
           method: request.method as 'GET' | 'POST',
@@ -68,7 +63,7 @@ export function registerDeviceRoutes(app: FastifyInstance, { clock }: StandInCon
         return reply.viewAsync('web-view-event', { type: 'error' });
 
       for (const { name, value } of response.cookies) cookies[name] = value;
-      cookieJars.set(deviceId, cookies);
+      cookieJars.set(jarId, cookies);
 
       // Redirects stay under `prefix`, so the frame never requests a real Riot host.
       const { location } = response.headers;

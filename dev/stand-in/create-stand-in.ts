@@ -18,6 +18,7 @@ import { registerControlRoutes } from './control/routes';
 import { registerDeviceRoutes } from './device-routes';
 import { registerFaultInjection } from './faults';
 import { registerGameRoutes } from './game/routes';
+import { registerMediaRoutes } from './media/routes';
 import { loadReplayDataset } from './replay-dataset';
 import { StandInState } from './state';
 
@@ -51,6 +52,7 @@ export async function createStandIn({
 
   registerFaultInjection(app, context);
   registerCatalogRoutes(app, context);
+  registerMediaRoutes(app, context);
   registerSignInRoutes(app, context);
   registerAccountRoutes(app, context);
   registerGameRoutes(app, context);

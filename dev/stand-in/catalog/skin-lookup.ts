@@ -32,8 +32,7 @@ export function getSkinByName(catalog: WireCatalog, name: string): WireSkin {
 
 function getVariantId(skin: WireSkin, name: string): string {
   const chroma = skin.chromas.find(
-    ({ displayName }) =>
-      normalizeName(parseVariantName(displayName) ?? displayName) === normalizeName(name),
+    ({ displayName }) => normalizeName(parseVariantName(displayName)) === normalizeName(name),
   );
   if (!chroma) throw new InputError(`${skin.displayName} has no variant "${name}".`);
   return chroma.uuid;

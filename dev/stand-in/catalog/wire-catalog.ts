@@ -48,6 +48,6 @@ export function serializeWithLocalMedia(value: unknown, standInHost: string): st
 }
 
 /** Returns "Red" for the chroma name "Reaver Vandal Level 4\r\n(Variant 1 Red)". */
-export function parseVariantName(chromaName: string): string | undefined {
-  return /\(Variant \d+ (.+)\)/.exec(chromaName)?.[1];
+export function parseVariantName(chromaName: string): string {
+  return /\(Variant \d+ (.+)\)/.exec(chromaName)?.[1] ?? chromaName;
 }

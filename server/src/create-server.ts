@@ -5,6 +5,7 @@ import { fastify, type FastifyInstance, LogController } from 'fastify';
 
 import { connectDatabase } from './db/connect-database';
 import { applyMigrations } from './db/migrations';
+import { drainConnectionsOnClose } from './http/drain-connections';
 import { sendJsonError } from './http/error-handler';
 import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from './http/limits';
 import { registerMiddleware } from './http/register-middleware';
@@ -53,6 +54,8 @@ export async function createServer({
     // A share id of any length reaches its route, which responds that the link is unknown.
     routerOptions: { ignoreTrailingSlash: true, maxParamLength: maxHeaderSize },
   });
+
+  drainConnectionsOnClose(server);
 
   // onClose hooks run in reverse order, so the database outlives the services.
   const database = connectDatabase(settings.databaseUrl, server.log);

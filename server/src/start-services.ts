@@ -50,7 +50,7 @@ export async function startServices({ settings, clock, database, log }: Dependen
   const sightings = createSightingBuffer(database);
   const storefronts = createStorefrontCache(clock, async (player) => {
     const storefront = await fetchStorefront(riot.createGameClient(player), clock);
-    sightings.addSightings(extractSightings(storefront), new Date(storefront.fetchedAt));
+    sightings.addSightings(extractSightings(storefront));
     return storefront;
   });
   const shares = createShareService(database, clock, settings.publicUrl);

@@ -10,7 +10,8 @@ export function createSightingBuffer(database: Database) {
   let pendingPacks: Timestamped<RadianitePack[]> | null = null;
 
   return {
-    addSightings({ prices, radianitePacks }: Sightings, seenAt: Date): void {
+    addSightings({ prices, radianitePacks }: Sightings): void {
+      const seenAt = performance.now();
       for (const price of prices) pendingPrices.set(price.levelId, { value: price, seenAt });
       if (radianitePacks.length > 0) pendingPacks = { value: radianitePacks, seenAt };
     },

@@ -1,11 +1,18 @@
 import type { RadianitePack } from '@vitrine/core';
+import { sql } from 'kysely';
 
 import type { Database } from '../db/tables';
 import type { SeenPrice, Sightings } from './records';
 
 export interface Timestamped<Value> {
   value: Value;
-  seenAt: Date;
+  /** A `performance.now()` reading. */
+  seenAt: number;
+}
+
+/** Sightings are ordered on the database's clock, since the instances' clocks can disagree. */
+function toDatabaseTime(seenAt: number) {
+  return sql<Date>`statement_timestamp() - ${performance.now() - seenAt} * interval '1 millisecond'`;
 }
 
 export async function readSightings(database: Database): Promise<Sightings> {
@@ -29,7 +36,7 @@ async function upsertPrices(transaction: Database, prices: Timestamped<SeenPrice
         level_id: value.levelId,
         price: value.price,
         is_bundle_only: value.isBundleOnly,
-        seen_at: seenAt,
+        seen_at: toDatabaseTime(seenAt),
       })),
     )
     .onConflict((conflict) =>
@@ -51,9 +58,16 @@ async function updateRadianitePacks(
 ) {
   await transaction
     .updateTable('catalog_state')
-    .set({ radianite_packs: JSON.stringify(value), radianite_packs_seen_at: seenAt })
+    .set({
+      radianite_packs: JSON.stringify(value),
+      radianite_packs_seen_at: toDatabaseTime(seenAt),
+    })
     .where((expression) =>
-      expression('radianite_packs_seen_at', 'is', null).or('radianite_packs_seen_at', '<=', seenAt),
+      expression('radianite_packs_seen_at', 'is', null).or(
+        'radianite_packs_seen_at',
+        '<=',
+        toDatabaseTime(seenAt),
+      ),
     )
     .execute();
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { ApiError } from '../api-error';
 import type { CatalogCache } from '../catalog/catalog-cache';
 import type { ActRecord } from '../catalog/records';
+import { hasElapsed } from '../has-elapsed';
 import type { GameClient } from '../riot/riot-client';
 import { idSchema, keepValidRows, timestampSchema } from '../upstream/lenient-schemas';
 
@@ -34,17 +35,22 @@ export type ActResolver = ReturnType<typeof createActResolver>;
 
 /** The act is the same for every player of a shard, so it is cached by shard. */
 export function createActResolver(catalog: Pick<CatalogCache, 'getLookup'>, clock: Clock) {
-  const entriesByShard = new Map<string, { act: Act; expiresAt: number }>();
+  const entriesByShard = new Map<string, { act: Act; fetchedAt: number }>();
 
   return {
     async getCurrentAct(game: GameClient): Promise<Act> {
       const entry = entriesByShard.get(game.player.shard);
-      if (entry && clock.now() < entry.expiresAt) return entry.act;
+      if (
+        entry &&
+        clock.now() < entry.act.endsAt &&
+        !hasElapsed(clock, ACT_TTL_MS, entry.fetchedAt)
+      ) {
+        return entry.act;
+      }
 
       try {
         const act = await fetchActiveAct(game);
-        const expiresAt = Math.min(clock.now() + ACT_TTL_MS, act.endsAt);
-        entriesByShard.set(game.player.shard, { act, expiresAt });
+        entriesByShard.set(game.player.shard, { act, fetchedAt: clock.now() });
         return act;
       } catch (error) {
         // The catalog's dates can be hours off, so they are only a fallback.

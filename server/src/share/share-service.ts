@@ -9,6 +9,7 @@ import {
 
 import { ApiError } from '../api-error';
 import type { Database } from '../db/tables';
+import { hasElapsed } from '../has-elapsed';
 import {
   deleteSharesExpiredBefore,
   findShare,
@@ -21,7 +22,7 @@ const EXPIRED_LINK_RETENTION_MS = 30 * DAY_MS;
 const PURGE_INTERVAL_MS = HOUR_MS;
 
 export function createShareService(database: Database, clock: Clock, publicUrl: string) {
-  let nextPurgeAt = 0;
+  let purgedAt: number | null = null;
 
   function toShareLink(id: string, { offers, ...content }: ShareContent): ShareLink {
     return {
@@ -47,10 +48,10 @@ export function createShareService(database: Database, clock: Clock, publicUrl: 
     },
 
     async purgeIfDue(): Promise<void> {
+      if (!hasElapsed(clock, PURGE_INTERVAL_MS, purgedAt)) return;
       const now = clock.now();
-      if (now < nextPurgeAt) return;
       await deleteSharesExpiredBefore(database, new Date(now - EXPIRED_LINK_RETENTION_MS));
-      nextPurgeAt = now + PURGE_INTERVAL_MS;
+      purgedAt = now;
     },
   };
 }

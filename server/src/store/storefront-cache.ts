@@ -1,6 +1,7 @@
 import { type Clock, SECOND_MS } from '@vitrine/core';
 import { LRUCache } from 'lru-cache';
 
+import { hasElapsed } from '../has-elapsed';
 import type { Player } from '../riot/player';
 import type { Storefront } from './storefront';
 
@@ -17,8 +18,7 @@ export function createStorefrontCache(
   const activeLoads = new Map<string, Promise<Storefront>>();
 
   function isFresh({ fetchedAt, rotatesAt }: Storefront): boolean {
-    const now = clock.now();
-    return fetchedAt <= now && now < Math.min(fetchedAt + STOREFRONT_TTL_MS, rotatesAt);
+    return clock.now() < rotatesAt && !hasElapsed(clock, STOREFRONT_TTL_MS, fetchedAt);
   }
 
   async function loadAndCache(player: Player): Promise<Storefront> {

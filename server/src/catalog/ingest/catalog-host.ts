@@ -11,7 +11,7 @@ export const MAX_CATALOG_RESPONSE_BYTES = 64 * 1024 * 1024;
 const HOST = 'valorant-api.com';
 const DOWNLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 /** Short, because a player's request can be waiting for the version. */
-const VERSION_TIMEOUT_MS = 1.5 * SECOND_MS;
+const VERSION_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** Skins would be mispriced or misnamed without these. The other routes only label items. */
 const REQUIRED_ROUTES = new Set<CatalogRoute>(['weapons', 'contenttiers', 'themes', 'contracts']);

@@ -2,6 +2,7 @@ import { type Clock, DAY_MS, MINUTE_MS, SECOND_MS } from '@vitrine/core';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database } from '../../db/tables';
+import { hasElapsed } from '../../has-elapsed';
 import type { CatalogCache } from '../catalog-cache';
 import {
   type CatalogState,
@@ -35,12 +36,8 @@ export function createCatalogRefresher({
   clock,
   log,
 }: Dependencies) {
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
-  let retryAt = 0;
-
-  function isOlderThan(time: Date | null, ageMs: number): boolean {
-    return time === null || clock.now() - time.getTime() >= ageMs;
-  }
+  let failedAt: number | null = null;
+  let failureCount = 0;
 
   function hasGameChanged(state: CatalogState): boolean {
     const version = gameVersion.getLatestVersion();
@@ -51,11 +48,11 @@ export function createCatalogRefresher({
   }
 
   function findRefreshReason(state: CatalogState) {
-    if (isOlderThan(state.refreshedAt, MAX_CATALOG_AGE_MS)) return 'age';
+    if (hasElapsed(clock, MAX_CATALOG_AGE_MS, state.refreshedAt)) return 'age';
     if (hasGameChanged(state)) return 'gameVersion';
     // An id that the cache lacks may be among stored records that it has not loaded yet.
     const isCacheCurrent = cache.getState().recordsRevision === state.recordsRevision;
-    const isThrottled = !isOlderThan(state.unknownIdRefreshedAt, UNKNOWN_ID_THROTTLE_MS);
+    const isThrottled = !hasElapsed(clock, UNKNOWN_ID_THROTTLE_MS, state.unknownIdRefreshedAt);
     return cache.getLookup().hasMissed() && isCacheCurrent && !isThrottled ? 'unknownId' : null;
   }
 
@@ -85,13 +82,18 @@ export function createCatalogRefresher({
   return {
     async refreshIfDue(): Promise<void> {
       await gameVersion.pollVersion();
-      if (clock.now() < retryAt || !findRefreshReason(cache.getState())) return;
+      const retryDelayMs = Math.min(
+        MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1),
+        MAX_RETRY_DELAY_MS,
+      );
+      if (!hasElapsed(clock, retryDelayMs, failedAt) || !findRefreshReason(cache.getState()))
+        return;
       try {
         await withRefreshLock(database, refreshCatalog);
-        retryDelayMs = MIN_RETRY_DELAY_MS;
+        failureCount = 0;
       } catch (error) {
-        retryAt = clock.now() + retryDelayMs;
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+        failedAt = clock.now();
+        failureCount += 1;
         throw error;
       }
     },

@@ -2,6 +2,7 @@ import { type Clock, MINUTE_MS, SECOND_MS } from '@vitrine/core';
 import type { FastifyBaseLogger } from 'fastify';
 
 import { ApiError } from '../../api-error';
+import { hasElapsed } from '../../has-elapsed';
 import type { CatalogCache } from '../catalog-cache';
 import type { CatalogHost, GameVersion } from './catalog-host';
 
@@ -21,8 +22,8 @@ export type GameVersionTracker = ReturnType<typeof createGameVersionTracker>;
 export function createGameVersionTracker({ host, cache, clock, log }: Dependencies) {
   let latestVersion: GameVersion | null = null;
   let activeCheck: Promise<void> | null = null;
-  let nextPollAt = 0;
-  let nextForcedCheckAt = 0;
+  let checkedAt: number | null = null;
+  let cooldownStartedAt: number | null = null;
 
   async function updateLatestVersion(): Promise<void> {
     try {
@@ -30,7 +31,7 @@ export function createGameVersionTracker({ host, cache, clock, log }: Dependenci
     } catch (err) {
       log.warn({ err }, 'Game version check failed');
     }
-    nextPollAt = clock.now() + POLL_INTERVAL_MS;
+    checkedAt = clock.now();
     activeCheck = null;
   }
 
@@ -50,7 +51,7 @@ export function createGameVersionTracker({ host, cache, clock, log }: Dependenci
     getLatestVersion: () => latestVersion,
 
     async pollVersion(): Promise<void> {
-      if (clock.now() >= nextPollAt) await checkVersion();
+      if (hasElapsed(clock, POLL_INTERVAL_MS, checkedAt)) await checkVersion();
     },
 
     async getClientVersion(): Promise<string> {
@@ -63,11 +64,10 @@ export function createGameVersionTracker({ host, cache, clock, log }: Dependenci
     },
 
     async replaceClientVersion(rejectedVersion: string): Promise<void> {
-      if (findClientVersion() !== rejectedVersion || clock.now() < nextForcedCheckAt) return;
+      if (findClientVersion() !== rejectedVersion) return;
+      if (!hasElapsed(clock, FORCED_CHECK_COOLDOWN_MS, cooldownStartedAt)) return;
       await checkVersion();
-      if (findClientVersion() === rejectedVersion) {
-        nextForcedCheckAt = clock.now() + FORCED_CHECK_COOLDOWN_MS;
-      }
+      if (findClientVersion() === rejectedVersion) cooldownStartedAt = clock.now();
     },
   };
 }

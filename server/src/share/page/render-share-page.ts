@@ -1,13 +1,19 @@
 import { fileURLToPath } from 'node:url';
 
-import { COLORS, DAY_MS, HOUR_MS, MINUTE_MS, type Offer, type SharedStore } from '@vitrine/core';
+import {
+  COLORS,
+  formatAmount,
+  formatDuration,
+  formatPrice,
+  getItemName,
+  type Offer,
+  type SharedStore,
+} from '@vitrine/core';
 import { Eta } from 'eta';
 
 // Eta escapes every `<%= %>` value, so catalog text stays text.
 const eta = new Eta({ views: fileURLToPath(new URL('templates', import.meta.url)), cache: true });
 
-const numberFormat = new Intl.NumberFormat('en-US');
-const relativeTimeFormat = new Intl.RelativeTimeFormat('en');
 const dateFormat = new Intl.DateTimeFormat('en-GB', {
   weekday: 'long',
   day: 'numeric',
@@ -15,22 +21,12 @@ const dateFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
 });
 
-function formatTimeLeft(durationMs: number): string {
-  if (durationMs >= 2 * DAY_MS)
-    return relativeTimeFormat.format(Math.floor(durationMs / DAY_MS), 'day');
-  if (durationMs >= HOUR_MS)
-    return relativeTimeFormat.format(Math.floor(durationMs / HOUR_MS), 'hour');
-  return relativeTimeFormat.format(Math.ceil(durationMs / MINUTE_MS), 'minute');
-}
-
-function formatOffer({ name, imageUrl, tier, price, originalPrice, discountPercent }: Offer) {
+function formatOffer(offer: Offer) {
   return {
-    name: name ?? 'New skin',
-    imageUrl,
-    tier,
-    price: price === null ? 'Price unknown' : `${numberFormat.format(price)} VP`,
-    originalPrice: originalPrice && numberFormat.format(originalPrice),
-    discountPercent,
+    ...offer,
+    name: getItemName(offer),
+    price: formatPrice(offer.price, offer.currency),
+    originalPrice: offer.originalPrice && formatAmount(offer.originalPrice),
   };
 }
 
@@ -45,7 +41,7 @@ export function renderSharePage(store: SharedStore, appLinkPrefix: string, now: 
     url: store.url,
     previewImageUrl: offers.find((offer) => offer.imageUrl)?.imageUrl,
     date: dateFormat.format(new Date(store.date)),
-    timeLeft: formatTimeLeft(Date.parse(store.expiresAt) - now),
+    timeLeft: formatDuration(Date.parse(store.expiresAt) - now),
     offers,
     appUrl: `${appLinkPrefix}s/${store.id}`,
   });

@@ -4,6 +4,7 @@ import { createDatabaseIfMissing } from '../backend/database';
 import { getDatabaseName, getDatabaseUrl, replaceDatabaseName } from '../backend/database-url';
 import { readSetting } from '../backend/environment';
 import { LOOPBACK_HOST, startBackend } from '../backend/start-backend';
+import { loadReplayDataset } from '../stand-in/replay-dataset';
 import { assertPortsFree } from './assert-ports-free';
 import { parseOptions, USAGE } from './options';
 import { startMetro, waitForMetro } from './start-metro';
@@ -20,6 +21,8 @@ async function runDevelopment(): Promise<void> {
   const { showHelp, replayDirectory, ports } = parseOptions(process.argv.slice(2));
   if (showHelp) return console.log(USAGE);
 
+  // Validates the directory before a database is created for it.
+  if (replayDirectory) loadReplayDataset(replayDirectory);
   await assertPortsFree(Object.values(ports));
   const databaseUrl = selectDatabaseUrl(replayDirectory !== undefined);
   await createDatabaseIfMissing(databaseUrl);

@@ -12,7 +12,7 @@ export function registerControlRoutes(app: FastifyInstance, context: StandInCont
     const skinNames = listSkins(context.dataset.catalog).map((skin) => skin.displayName);
     return reply.viewAsync('control', {
       logins: TEST_LOGINS,
-      ranks: RANKS,
+      topRankTier: RANKS.length - 1,
       faultNames: FAULT_NAMES,
       routeNames: ROUTE_NAMES,
       skinNames: [...new Set(skinNames)].sort(),

@@ -37,7 +37,7 @@ export function drawBundle(shape: WeaponShape, palette: Palette): string {
     `<rect width="960" height="480" fill="url(#shell)"/>
     <rect width="320" height="160" fill="url(#pattern)" transform="scale(3)" opacity=".45"/>
     <ellipse cx="480" cy="240" rx="560" ry="330" fill="url(#glow)"/>
-    <path d="M480 30l210 210-210 210-210-210z" fill="#fff" fill-opacity=".2"/>
+    <path d="M480 30l210 210-210 210-210-210z" fill="${palette.accent}" fill-opacity=".6"/>
     <path d="M480-20l260 260-260 260-260-260z" fill="none" stroke="#fff" stroke-opacity=".4" stroke-width="2"/>
     ${drawLayers(shape, palette, 'translate(110 172) rotate(-11) scale(1.45)')}`,
   );

@@ -112,7 +112,7 @@ export function derivePalette(color: string): Palette {
   const base = colord(color);
   return definePalette(
     base.lighten(0.1).toHex(),
-    base.darken(0.24).toHex(),
+    base.darken(0.24).desaturate(0.15).toHex(),
     base.lighten(0.28).toHex(),
   );
 }

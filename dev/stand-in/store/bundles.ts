@@ -9,42 +9,50 @@ interface BundleItem extends PricedItem {
 
 const ACCESSORY_PRICES = { buddy: 475, card: 375, spray: 325, title: 200, flex: 1350 };
 
-const RADIANITE_ITEM: BundleItem = {
-  type: 'currency',
-  itemId: CURRENCY_IDS.upgrade,
-  quantity: 20,
-  price: 1600,
-  priceInBundle: 0,
-};
+/** Riot lists a single price even for a skin that is sold only with its bundle. */
+const CAPSULE_SKIN_LIST_PRICE = 5350;
 
-function defineBundle(
-  name: string,
-  accessoryTypes: AccessoryType[],
-  extraItems: BundleItem[] = [],
-) {
-  const skins = PRICED_SKINS.filter((skin) => skin.collection.name === name);
-  const wholesaleOnly = skins.every((skin) => skin.collection.availability === 'bundleOnly');
-  const skinItems = skins.map(({ levelId, price, weapon }): BundleItem => ({
-    type: 'skin',
-    itemId: levelId,
-    price,
-    priceInBundle: weapon === 'Melee' && !wholesaleOnly ? 0 : price,
-  }));
-  const accessoryItems = accessoryTypes.map((type) => ({
-    type,
-    itemId: getAccessoryId(type, name),
-    quantity: type === 'buddy' ? 2 : 1,
-    price: ACCESSORY_PRICES[type],
-    priceInBundle: 0,
-  }));
-  const items: BundleItem[] = [...skinItems, ...accessoryItems, ...extraItems];
-  return { id: deriveId('bundle', name), name, wholesaleOnly, items };
+function buildAccessoryItem(type: AccessoryType, theme: string): PricedItem {
+  const quantity = type === 'buddy' ? 2 : 1;
+  return { type, itemId: getAccessoryId(type, theme), quantity, price: ACCESSORY_PRICES[type] };
 }
 
-export const BUNDLES = [
-  defineBundle('Kuronami', ACCESSORY_TYPES, [RADIANITE_ITEM]),
-  defineBundle('VCT LOCK//IN', ['card', 'spray']),
-];
+/** The bundle costs what its guns do, and has a free item of every other type. */
+function defineCollectionBundle(name: string) {
+  const skinItems = PRICED_SKINS.filter((skin) => skin.collection.name === name).map(
+    ({ levelId, price, weapon }): BundleItem => ({
+      type: 'skin',
+      itemId: levelId,
+      price,
+      priceInBundle: weapon === 'Melee' ? 0 : price,
+    }),
+  );
+  const freeItems: PricedItem[] = [
+    ...ACCESSORY_TYPES.map((type) => buildAccessoryItem(type, name)),
+    { type: 'currency', itemId: CURRENCY_IDS.upgrade, quantity: 20, price: 1600 },
+  ];
+  const items = [...skinItems, ...freeItems.map((item) => ({ ...item, priceInBundle: 0 }))];
+  return { id: deriveId('bundle', name), name, wholesaleOnly: false, items };
+}
+
+/** The items add up to the skin's price in the table, which is the price of the whole bundle. */
+function defineCapsuleBundle(name: string) {
+  const { levelId, price } = PRICED_SKINS.find((skin) => skin.collection.name === name)!;
+  const card = buildAccessoryItem('card', name);
+  const items: BundleItem[] = [
+    {
+      type: 'skin',
+      itemId: levelId,
+      price: CAPSULE_SKIN_LIST_PRICE,
+      priceInBundle: price - card.price,
+    },
+    { ...card, priceInBundle: card.price },
+    { ...buildAccessoryItem('spray', name), priceInBundle: 0 },
+  ];
+  return { id: deriveId('bundle', name), name, wholesaleOnly: true, items };
+}
+
+export const BUNDLES = [defineCollectionBundle('Kuronami'), defineCapsuleBundle('VCT LOCK//IN')];
 
 function computeDiscountFraction(price: number, discountedPrice: number): number {
   return Number((1 - discountedPrice / price).toFixed(2));

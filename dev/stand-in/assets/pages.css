@@ -91,6 +91,9 @@ button:active {
   justify-content: space-between;
   margin-bottom: 24px;
 }
+.control header form {
+  flex: 0 1 420px;
+}
 .control label {
   display: grid;
   flex: 1 1 96px;

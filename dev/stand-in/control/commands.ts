@@ -11,8 +11,8 @@ import { getOffers, storeCommands } from './store-commands';
 
 const MAX_ADVANCE_MS = 36_500 * DAY_MS;
 
-const routeNameSchema = z.enum(ROUTE_NAMES);
-const routesSchema = routeNameSchema
+const routesSchema = z
+  .enum(ROUTE_NAMES)
   .optional()
   .transform((route) => (route ? [route] : RIOT_ROUTE_NAMES));
 
@@ -52,9 +52,8 @@ const faultCommands = {
     state.faults = [];
     state.delaysMs.clear();
   }),
-  countCalls: defineCommand(
-    { route: routeNameSchema },
-    ({ state }, { route }) => state.callCounts.get(route) ?? 0,
+  countCalls: defineCommand({ route: routesSchema }, ({ state }, { route: routes }) =>
+    routes.reduce((sum, route) => sum + (state.callCounts.get(route) ?? 0), 0),
   ),
 };
 

@@ -80,7 +80,7 @@ export function createControlClient(standInUrl: string) {
     setCatalogHostUp: (isUp: boolean) => sendCommand('setCatalogHostUp', { isUp }),
     /** Also clears delays and restores the catalog host. */
     clearFaults: () => sendCommand('clearFaults', {}),
-    countCalls: (route: RouteName) => sendCommand('countCalls', { route }),
+    countCalls: (route?: RouteName) => sendCommand('countCalls', { route }),
 
     /** Changes the manifest id and the client version. The skin commands below do not. */
     changeGameVersion: () => sendCommand('changeGameVersion', {}),

@@ -5,7 +5,7 @@ export * from './alerts/store-alerts';
 export * from './battle-pass';
 export * from './browse';
 export * from './catalog-index';
-export { default as COLORS } from './colors.json';
+export { default as COLORS } from './colors.json' with { type: 'json' };
 export * from './compare-stores';
 export * from './format';
 export * from './history/appearances';

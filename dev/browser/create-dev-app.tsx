@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from '@vitrine/app/device/api-client';
-import { SECOND_MS, type StoreSnapshot } from '@vitrine/core';
+import { SECOND_MS } from '@vitrine/core';
 import { create as createAxios } from 'axios';
 
 import { App } from '@/app';
@@ -17,6 +17,7 @@ import { networkMonitor } from './network-monitor';
 import { NotificationBanners } from './notification-banners';
 import { createRiotRelay } from './riot-relay';
 import { secureStorage } from './secure-storage';
+import { seedHistory } from './seed-history';
 import { SignInFrame } from './sign-in-frame';
 import { createBrowserSystem } from './system-actions';
 import { SystemDialog } from './system-dialog';
@@ -54,8 +55,7 @@ export function createDevApp({ apiUrl, standInUrl }: DevConfig) {
 
   async function createSessionAndSeedHistory(accessToken: string, idToken: string) {
     const grant = await api.createSession(accessToken, idToken);
-    const response = await deviceRoutes.get<StoreSnapshot[]>(`/history/${grant.playerId}`);
-    for (const snapshot of response.data) await runtime.history.saveSnapshot(snapshot);
+    await seedHistory(deviceRoutes, runtime, grant.playerId);
     return grant;
   }
 

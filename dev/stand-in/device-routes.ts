@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { serializeWithLocalMedia } from './catalog/wire-catalog';
 import type { StandInContext } from './context';
 import { parseInput } from './input-error';
 import { buildHistorySeed } from './store/history-seed';
@@ -16,10 +15,9 @@ export function registerDeviceRoutes(app: FastifyInstance, { clock }: StandInCon
 
   app.get('/device/clock', () => ({ offsetMs: clock.getOffsetMs() }));
 
-  app.get<{ Params: { playerId: string } }>('/device/history/:playerId', (request, reply) => {
-    const snapshots = buildHistorySeed(request.params.playerId, clock.now());
-    return reply.type('application/json').send(serializeWithLocalMedia(snapshots, request.host));
-  });
+  app.get<{ Params: { playerId: string } }>('/device/history/:playerId', (request) =>
+    buildHistorySeed(request.params.playerId, clock.now()),
+  );
 
   app.post('/device/auth-request', async (request) => {
     const { path, cookieHeader } = parseInput(authRequestSchema, request.body);

@@ -1,13 +1,13 @@
 import type { Rank } from '../catalog/ranks';
 import { derivePalette, type Palette } from './palettes';
-import { buildSvg } from './svg';
+import { addShadow, buildSvg } from './svg';
 
 function buildItemSvg(palette: Palette, content: string): string {
   return buildSvg(
     256,
     256,
     palette,
-    `<g filter="url(#shadow)" stroke-linejoin="round" stroke-linecap="round">${content}</g>`,
+    `<g stroke-linejoin="round" stroke-linecap="round">${addShadow(content)}</g>`,
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Palette } from './palettes';
-import { buildSvg } from './svg';
+import { addShadow, buildSvg } from './svg';
 import type { WeaponShape } from './weapon-shapes';
 
 function drawLayers(
@@ -7,13 +7,13 @@ function drawLayers(
   { accent, dark }: Palette,
   transform: string,
 ): string {
-  return `<g transform="${transform}" filter="url(#shadow)" stroke-linejoin="round">
+  return addShadow(`<g transform="${transform}" stroke-linejoin="round">
     <path d="${frame}" fill="url(#frame)" stroke="#fff" stroke-opacity=".16" stroke-width="2" paint-order="stroke"/>
     <path d="${shell}" fill="url(#shell)" stroke="${dark}" stroke-opacity=".7"/>
     <path d="${shell}" fill="url(#pattern)"/>
     <path d="${cut}" fill="#1b1a1e" fill-opacity=".45"/>
     <path d="${trim}" fill="${accent}" stroke="${accent}" stroke-opacity=".16" stroke-width="3"/>
-  </g>`;
+  </g>`);
 }
 
 export function drawWeapon(shape: WeaponShape, palette: Palette): string {

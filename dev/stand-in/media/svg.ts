@@ -1,7 +1,12 @@
 import type { Palette } from './palettes';
 import { PATTERNS } from './patterns';
 
-/** `content` may reference the paints #shell, #frame, #pattern and #glow, and the filter #shadow. */
+/** The shadow is a separate layer: a filter on `content` itself would rasterize and blur it. */
+export function addShadow(content: string): string {
+  return `<g filter="url(#shadow)" opacity=".22">${content}</g>${content}`;
+}
+
+/** `content` may reference the paints #shell, #frame, #pattern and #glow. */
 export function buildSvg(width: number, height: number, palette: Palette, content: string): string {
   const { light, dark, accent, pattern } = palette;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
@@ -12,7 +17,7 @@ export function buildSvg(width: number, height: number, palette: Palette, conten
     <pattern id="pattern" width="36" height="36" patternUnits="userSpaceOnUse" patternTransform="scale(.7)">
       <path d="${pattern ? PATTERNS[pattern] : ''}" fill="none" stroke="${accent}" stroke-opacity=".2" stroke-width="1.5" stroke-linecap="round"/>
     </pattern>
-    <filter id="shadow" x="-30%" y="-40%" width="160%" height="200%" color-interpolation-filters="sRGB"><feDropShadow dx="0" dy="11" stdDeviation="7" flood-opacity=".22"/></filter>
+    <filter id="shadow" x="-30%" y="-40%" width="160%" height="200%"><feGaussianBlur in="SourceAlpha" stdDeviation="8"/><feOffset dy="11"/></filter>
   </defs>
   ${content}
 </svg>`;

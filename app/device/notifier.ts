@@ -64,11 +64,16 @@ export function createNotifier(): Notifier {
       await createAndroidChannel();
       // On Android, an immediate notification leaves a pending alarm with the same id in place.
       await Notifications.cancelScheduledNotificationAsync(id);
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { target } },
-        trigger: buildTrigger(at),
-      });
+      try {
+        await Notifications.scheduleNotificationAsync({
+          identifier: id,
+          content: { title, body, sound: true, data: { target } },
+          trigger: buildTrigger(at),
+        });
+      } catch (error) {
+        // iOS can refuse a request that it may not show. That must not fail the store check.
+        if ((await getPermission()) === 'granted') throw error;
+      }
     },
 
     cancel: Notifications.cancelScheduledNotificationAsync,

@@ -1,8 +1,9 @@
 import { COLORS } from '@vitrine/core';
 import { useRef } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
+import { FILL } from '@/constants/theme';
 import type { SignInViewProps } from '@/services/device-services';
 
 /** The library opens a URL that fails `originWhitelist` in another app, so every URL passes it. */
@@ -33,26 +34,29 @@ export function SignInWebView({ url, onNavigate, onError }: SignInViewProps) {
   }
 
   return (
-    <WebView
-      testID="sign-in-web-view"
-      source={{ uri: url }}
-      originWhitelist={ALL_ORIGINS}
-      setSupportMultipleWindows={false}
-      startInLoadingState
-      renderLoading={renderLoading}
-      // Sub-frames hold the captcha. Android leaves `isTopFrame` undefined, despite its type.
-      onShouldStartLoadWithRequest={(request) =>
-        request.isTopFrame === false || handleNavigation(request.url)
-      }
-      // Android loads the URL anyway when the handler above takes more than 250 ms.
-      onNavigationStateChange={(state) => handleNavigation(state.url)}
-      onError={(event) => {
-        // Suppresses the library's own error page.
-        event.preventDefault();
-        handleLoadFailure();
-      }}
-      onContentProcessDidTerminate={handleLoadFailure}
-      onRenderProcessGone={handleLoadFailure}
-    />
+    // An edge-to-edge Android window is not resized for the keyboard. WKWebView insets itself.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={FILL}>
+      <WebView
+        testID="sign-in-web-view"
+        source={{ uri: url }}
+        originWhitelist={ALL_ORIGINS}
+        setSupportMultipleWindows={false}
+        startInLoadingState
+        renderLoading={renderLoading}
+        // Sub-frames hold the captcha. Android leaves `isTopFrame` undefined, despite its type.
+        onShouldStartLoadWithRequest={(request) =>
+          request.isTopFrame === false || handleNavigation(request.url)
+        }
+        // Android loads the URL anyway when the handler above takes more than 250 ms.
+        onNavigationStateChange={(state) => handleNavigation(state.url)}
+        onError={(event) => {
+          // Suppresses the library's own error page.
+          event.preventDefault();
+          handleLoadFailure();
+        }}
+        onContentProcessDidTerminate={handleLoadFailure}
+        onRenderProcessGone={handleLoadFailure}
+      />
+    </KeyboardAvoidingView>
   );
 }

@@ -1,14 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
-import which from 'which';
 
+import { findChromium } from '../backend/find-chromium';
 import { BRAND_IMAGES } from './images';
 
 const OUTPUT_DIRECTORY = new URL('../../app/assets/', import.meta.url);
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-});
+const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
 
 for (const { fileName, sizeInPixels, svg } of BRAND_IMAGES) {

@@ -5,6 +5,9 @@ import type { Catalog } from '@vitrine/core';
 
 import { indexById } from './records';
 
+/** Z_FILTERED skips short matches, which waste bytes on the catalog's many random ids. */
+const GZIP_OPTIONS = { level: constants.Z_BEST_COMPRESSION, strategy: constants.Z_FILTERED };
+
 const compressWithGzip = promisify(gzip);
 
 export type PublishedCatalog = ReturnType<typeof publishCatalog>;
@@ -27,7 +30,7 @@ export function publishCatalog(catalog: Catalog) {
     getJsonBody,
 
     getGzipBody(): Promise<Buffer> {
-      gzipBody ??= compressWithGzip(getJsonBody(), { level: constants.Z_BEST_COMPRESSION });
+      gzipBody ??= compressWithGzip(getJsonBody(), GZIP_OPTIONS);
       return gzipBody;
     },
   };

@@ -64,7 +64,7 @@ export const bundleItemOffersSchema = keepValidRows(
 
 const wrappedOffersSchema = keepValidRows(z.object({ Offer: offerSchema }));
 
-export const storefrontSchema = z.object({
+const sectionsSchema = z.object({
   SkinsPanelLayout: fallBackToNull(
     z.object({
       SingleItemOffers: keepValidRows(idSchema),
@@ -93,4 +93,7 @@ export const storefrontSchema = z.object({
   ),
   UpgradeCurrencyStore: fallBackToNull(z.object({ UpgradeCurrencyOffers: wrappedOffersSchema })),
 });
+
+/** Compiled, because every player's storefront passes through it at the reset. */
+export const storefrontSchema = z.compile(sectionsSchema);
 export type RiotStorefront = z.infer<typeof storefrontSchema>;

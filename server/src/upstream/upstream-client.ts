@@ -5,6 +5,7 @@ import packageJson from '../../package.json';
 import { ApiError } from '../api-error';
 
 const USER_AGENT = `Vitrine/${packageJson.version}`;
+const MAX_CONNECTIONS_PER_HOST = 256;
 const CONNECT_TIMEOUT_MS = 4 * SECOND_MS;
 
 export interface UpstreamRequest {
@@ -47,6 +48,7 @@ export type UpstreamClient = ReturnType<typeof createUpstreamClient>;
 /** Redirects are never followed, so a token reaches only the host that it is meant for. */
 export function createUpstreamClient(urlTemplate: string, maxResponseBytes: number) {
   const dispatcher = new Agent({
+    connections: MAX_CONNECTIONS_PER_HOST,
     maxResponseSize: maxResponseBytes,
     connect: { timeout: CONNECT_TIMEOUT_MS },
   });

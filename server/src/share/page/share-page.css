@@ -22,7 +22,7 @@
   --heading: var(--card);
   --text: var(--silver);
   --caption: var(--silver);
-  --tier: var(--pebble);
+  --tier: var(--silver);
   color-scheme: dark;
 }
 
@@ -66,6 +66,7 @@ h1 {
   font-weight: 600;
   line-height: 2.125rem;
   letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 
 h2 {
@@ -136,22 +137,22 @@ h2 {
   object-fit: contain;
   rotate: -14deg;
   filter: drop-shadow(0 6px 6px rgb(0 0 0 / 18%));
+  overflow: hidden;
 }
 
-/* An image renders its pseudo-element only when it fails to load. */
 .emblem,
-.picture img::after {
-  width: 40px;
+.picture img::before {
+  display: block;
+  width: 100%;
   height: 40px;
   background: var(--tier);
-  mask: url('icon.svg') center / contain;
+  mask: url('icon.svg') center / 40px no-repeat;
 }
 
-.picture img::after {
+/* Renders only when the image fails to load, and pushes the browser's own icon out of view. */
+.picture img::before {
   content: '';
-  position: absolute;
-  inset: 0;
-  margin: auto;
+  height: 100%;
   rotate: 14deg;
 }
 
@@ -203,17 +204,19 @@ h2 {
 }
 
 .night .picture {
-  aspect-ratio: 16 / 9;
+  flex: 1;
+  min-height: 84px;
   margin-bottom: 6px;
 }
 
 .night .picture img {
   width: 100%;
-  height: 72%;
+  height: 76px;
 }
 
-.night h2 {
-  margin-top: auto;
+.night .price {
+  column-gap: 5px;
+  font-size: clamp(0.875rem, 4vw, 0.9375rem);
 }
 
 .dock {

@@ -3,6 +3,8 @@ import type { Skin, SkinLevel, SkinVariant } from '../schemas/catalog';
 import { findVariant, getTopLevelIndex, normalizeSelection, type Selection } from '../selection';
 import { describeOfferSource, getPayablePrice, type LiveOffer } from './live-offers';
 
+const BUNDLE_LABEL = 'Whole bundle';
+
 /** What is particular to one player. Both members are empty for a guest. */
 export interface PricingContext {
   bestOffers: ReadonlyMap<string, LiveOffer>;
@@ -38,7 +40,7 @@ export function priceSkin(skin: Skin, context: PricingContext): CostLine {
   const offer = context.bestOffers.get(skin.id);
   const isOwned = isSkinOwned(skin, context);
   const line = { purchaseId: skin.id, label: 'Skin', currency: 'premium', isOwned } as const;
-  const bundleLine = { ...line, label: 'Whole bundle' };
+  const bundleLine = { ...line, label: BUNDLE_LABEL };
 
   if (offer && !isOwned) {
     const price = getPayablePrice(offer) ?? skin.basePrice;
@@ -110,9 +112,10 @@ export function formatCostLine({ isOwned, price, currency }: CostLine): string {
 /** Such as "1,775 VP + 45 Radianite", "Battle pass + 15 Radianite" or "Owned". Never "0 VP". */
 export function formatSelectionCost(lines: CostLines): string {
   const [skinLine] = lines;
+  const skinCost = `${formatCostLine(skinLine)}${skinLine.label === BUNDLE_LABEL ? ' bundle' : ''}`;
   const { upgrade } = sumCost(lines);
-  if (upgrade === 0) return formatCostLine(skinLine);
-  const radianite = formatPrice(upgrade, 'upgrade');
-  if (skinLine.isOwned) return radianite;
-  return `${skinLine.price === null ? skinLine.detail : formatPrice(skinLine.price)} + ${radianite}`;
+  if (upgrade === 0) return skinCost;
+  const upgradeCost = formatPrice(upgrade, 'upgrade');
+  if (skinLine.isOwned) return upgradeCost;
+  return `${skinLine.price === null ? skinLine.detail : skinCost} + ${upgradeCost}`;
 }

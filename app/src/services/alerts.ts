@@ -69,20 +69,28 @@ export function createAlertService({
 
   return {
     async announceMarkets(playerId: string, markets: SkinMarkets): Promise<void> {
+      const now = serverClock.now();
+      const existingAlerts = await getPlayerStores(playerId).alerts.loadValue();
       const drafts = draftStoreAlerts({
         playerId,
         markets,
         wishedSkinIds: collectSkinIds(await stores.wishlist.loadValue()),
         settings: await stores.alertSettings.loadValue(),
-        existingAlerts: await getPlayerStores(playerId).alerts.loadValue(),
-        now: serverClock.now(),
+        existingAlerts,
+        now,
       });
-      const alerts = await addAlerts(playerId, drafts);
-      const storeAlerts = alerts.filter(({ kind }) => kind !== 'signedOut');
-      await applyPlan((settings, time) => [
-        ...planAlertNotifications(storeAlerts, settings, time),
-        ...planReminders(markets.daily?.resetAt, settings, time),
-      ]);
+      const storeAlerts = mergeAlerts(existingAlerts, drafts, toIsoTime(now)).filter(
+        ({ kind }) => kind !== 'signedOut',
+      );
+      try {
+        if (drafts.length > 0) await addAlerts(playerId, drafts);
+      } finally {
+        // A full disk must not cost the player the notification.
+        await applyPlan((settings, time) => [
+          ...planAlertNotifications(storeAlerts, settings, time),
+          ...planReminders(markets.daily?.resetAt, settings, time),
+        ]);
+      }
     },
 
     /** Keeps the matches that are waiting for quiet hours to end. */

@@ -7,7 +7,8 @@ export const formatLongDate = (date: string) => format(parseISO(date), 'EEEE d M
 
 export const formatShortDate = (date: string) => format(parseISO(date), 'd MMM');
 
-export const formatMonth = (date: string) => format(parseISO(date), 'MMMM yyyy');
+export const formatMonth = (date: string, isAbbreviated: boolean) =>
+  format(parseISO(date), isAbbreviated ? 'MMM yyyy' : 'MMMM yyyy');
 
 export const formatLocalTime = (time: number | string) => format(time, 'HH:mm');
 

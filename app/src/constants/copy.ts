@@ -6,7 +6,7 @@ export const UNOFFICIAL_NOTICE =
 export const PRICE_SOURCE_NOTES: Record<PriceSource, string> = {
   seen: 'This price was seen in a real Riot store.',
   listed: "This price is from Vitrine's price book.",
-  rule: "This price is worked out from the collection's tier.",
+  rule: "This price follows its collection's tier.",
 };
 
 /** How a skin that cannot come to the daily store is got. */

@@ -53,6 +53,7 @@ export function useSignIn(): SignInViewProps | null {
   );
 
   async function completeAttempt(tokens: RiotTokens) {
+    const previousScreen = navigation.getState()?.routes.at(-2)?.name;
     setIsViewShown(false);
     try {
       await session.signIn(tokens, attempt.controller.signal);
@@ -60,9 +61,9 @@ export function useSignIn(): SignInViewProps | null {
       return failAttempt(describeFailure(error) ?? 'Check your connection and try again.');
     }
     failureRef.current = null;
-    // Someone who signs in to compare stores returns to the comparison.
-    if (navigation.getState()?.routes.at(-2)?.name === 'SharedStore') navigation.goBack();
-    else openTab('Home');
+    signInFailure.setState(null);
+    // The navigator removes this screen. Someone who signed in to compare stores stays there.
+    if (previousScreen !== 'SharedStore') openTab('Home');
   }
 
   function handleNavigation(url: string): boolean {

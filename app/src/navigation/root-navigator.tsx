@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 
 import { BackBar, MainBar } from '@/components/chrome/top-bar';
+import { useIsSignedIn } from '@/hooks/use-account';
 import { useRouter } from '@/hooks/use-router';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { RootRoutes } from '@/navigation/routes';
@@ -27,6 +28,7 @@ function TabsScreen() {
 }
 
 export function RootNavigator({ SignInView }: { SignInView: ComponentType<SignInViewProps> }) {
+  const isSignedIn = useIsSignedIn();
   return (
     <Stack.Navigator screenOptions={{ header: () => <BackBar /> }}>
       <Stack.Screen name="Tabs" component={TabsScreen} options={{ header: () => <MainBar /> }} />
@@ -41,9 +43,14 @@ export function RootNavigator({ SignInView }: { SignInView: ComponentType<SignIn
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="SignIn" options={{ headerShown: false, animation: 'slide_from_bottom' }}>
-        {(props) => <SignInScreen {...props} SignInView={SignInView} />}
-      </Stack.Screen>
+      {!isSignedIn && (
+        <Stack.Screen
+          name="SignIn"
+          options={{ headerShown: false, animation: 'slide_from_bottom' }}
+        >
+          {(props) => <SignInScreen {...props} SignInView={SignInView} />}
+        </Stack.Screen>
+      )}
     </Stack.Navigator>
   );
 }

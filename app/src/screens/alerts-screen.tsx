@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { AlertRow } from '@/components/alerts/alert-row';
 import { PermissionBanner } from '@/components/alerts/permission-banner';
+import { EstimateNote } from '@/components/skin/estimate-note';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { BellIcon } from '@/components/ui/icons';
@@ -48,6 +49,7 @@ export function AlertsScreen() {
           <PermissionBanner />
         </View>
       }
+      ListFooterComponent={alerts.some(({ kind }) => kind === 'match') ? <EstimateNote /> : null}
       ListEmptyComponent={
         <EmptyState
           icon={BellIcon}

@@ -42,14 +42,14 @@ export function OnboardingScreen() {
       style={FILL}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 8 }}
     >
-      <View className="grow justify-end bg-plinth" style={{ paddingTop: insets.top }}>
+      <View className="grow justify-center bg-plinth" style={{ paddingTop: insets.top }}>
         <Glow color={COLORS.gold} origin="bottom" opacity={0.7} />
         <View className="items-center gap-3 px-5 py-8">
           <Image
             source={require('../../assets/splash-icon.png')}
             accessibilityLabel=""
             contentFit="contain"
-            style={{ width: 96, height: 96 }}
+            style={{ width: 148, height: 148, marginVertical: -12 }}
           />
           <Text variant="wordmark">Vitrine</Text>
           <Text role="heading" variant="display" className="text-center">

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { LinkOffIcon, WifiOffIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
+import { useHasPassed } from '@/hooks/use-current-time';
 import { useRouter } from '@/hooks/use-router';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -23,8 +24,12 @@ export function SharedStoreScreen({ route }: RootScreenProps<'SharedStore'>) {
     gcTime: 0,
   });
 
-  function renderContent() {
-    if (hasStatus(error, 404, 410)) {
+  const hasExpired = useHasPassed(data?.expiresAt);
+  const isGone = hasExpired || hasStatus(error, 404, 410);
+  if (data && !isGone) return <StoreComparison store={data} />;
+
+  function renderStatus() {
+    if (isGone) {
       return (
         <EmptyState
           icon={LinkOffIcon}
@@ -35,7 +40,6 @@ export function SharedStoreScreen({ route }: RootScreenProps<'SharedStore'>) {
         </EmptyState>
       );
     }
-    if (data) return <StoreComparison store={data} />;
     if (isError) {
       return (
         <EmptyState
@@ -54,5 +58,5 @@ export function SharedStoreScreen({ route }: RootScreenProps<'SharedStore'>) {
     );
   }
 
-  return <Screen>{renderContent()}</Screen>;
+  return <Screen>{renderStatus()}</Screen>;
 }

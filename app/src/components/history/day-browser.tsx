@@ -10,12 +10,14 @@ import { ChevronLeftIcon, ChevronRightIcon } from '@/components/ui/icons';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useSkinData } from '@/hooks/use-skin-data';
 import { formatLongDate, formatMonth } from '@/services/format-date';
 
 /** The calendar and the chosen day's offers. The arrows skip months without a saved day. */
 export function DayBrowser({ days, latestDay }: { days: SavedDay[]; latestDay: SavedDay }) {
   const { catalog, wishedSkinIds } = useSkinData();
+  const isNarrow = useIsNarrow();
   const [chosenDate, setChosenDate] = useState<string>();
   const selectedDay = days.findLast(({ date }) => date === chosenDate) ?? latestDay;
   const month = selectedDay.date.slice(0, 7);
@@ -36,7 +38,7 @@ export function DayBrowser({ days, latestDay }: { days: SavedDay[]; latestDay: S
         <View className="flex-1">
           <PageHeading
             overline={`${formatCount(days.length, 'store')} saved`}
-            title={formatMonth(selectedDay.date)}
+            title={formatMonth(selectedDay.date, isNarrow)}
           />
         </View>
         <IconButton

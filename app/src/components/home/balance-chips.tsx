@@ -1,7 +1,9 @@
 import { formatAmount, formatPrice } from '@vitrine/core';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useResource } from '@/hooks/use-resource';
 
 const CHIPS = [
@@ -12,16 +14,24 @@ const CHIPS = [
 
 export function BalanceChips() {
   const wallet = useResource('wallet').data?.value;
+  const isNarrow = useIsNarrow();
   if (!wallet) return null;
   return (
-    <View role="list" aria-label="Balances" className="-mt-2 flex-row flex-wrap gap-2">
+    <View
+      role="list"
+      aria-label="Balances"
+      className={clsx('-mt-2 flex-row flex-wrap', isNarrow ? 'gap-1' : 'gap-2')}
+    >
       {CHIPS.map(({ currency, name }) => (
         <View
           key={currency}
           accessible
           role="listitem"
           aria-label={formatPrice(wallet[currency], currency)}
-          className="rounded-full border border-rule bg-card px-3 py-[7px]"
+          className={clsx(
+            'rounded-full border border-rule bg-card py-[7px]',
+            isNarrow ? 'px-[7px]' : 'px-3',
+          )}
         >
           <Text variant="caption" color="graphite">
             <Text variant="caption" weight="semibold" color="carbon">

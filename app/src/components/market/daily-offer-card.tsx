@@ -44,6 +44,8 @@ export function DailyOfferCard({
   const wallet = useResource('wallet').data?.value;
   const shortfall =
     wallet && offer.price !== null ? computeShortfall(offer.price, wallet.premium) : null;
+  const features = skin?.levels.flatMap(({ feature }) => feature ?? []) ?? [];
+  const colors = skin?.variants.map(({ name }) => name) ?? [];
   const details = skin
     ? [
         offer.tier?.name,
@@ -77,6 +79,8 @@ export function DailyOfferCard({
           </Text>
         </View>
         <Divider />
+        {features.length > 0 && <Fact label="Levels add" value={features.join(', ')} />}
+        {colors.length > 0 && <Fact label="Variants" value={colors.join(', ')} />}
         {skin && (
           <Fact
             label="Fully upgraded"

@@ -1,4 +1,4 @@
-import { COLORS, formatPrice, getItemName, type Offer } from '@vitrine/core';
+import { COLORS, type Offer } from '@vitrine/core';
 import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { RevealedFace } from '@/components/market/revealed-face';
+import { describeRevealedCard, RevealedFace } from '@/components/market/revealed-face';
 import { describeSealedCard, SealedFace } from '@/components/market/sealed-face';
 import { useOfferLink } from '@/components/skin/use-offer-link';
 import { Touchable } from '@/components/ui/touchable';
@@ -28,13 +28,6 @@ function getFaceStyle(halfTurns: number, isMotionReduced: boolean) {
     opacity: Math.abs(halfTurns) < 0.5 ? 1 : 0,
     transform: [{ perspective: 700 }, { rotateY: `${halfTurns * 180}deg` }],
   };
-}
-
-function describeRevealedCard(offer: Offer, isWished: boolean): string {
-  const discount = `${offer.discountPercent}% off ${formatPrice(offer.originalPrice)}`;
-  return [getItemName(offer), formatPrice(offer.price), discount, isWished && 'On wishlist']
-    .filter(Boolean)
-    .join(', ');
 }
 
 export function NightMarketCard({ offer, onReveal }: { offer: Offer; onReveal(): void }) {

@@ -22,7 +22,7 @@ export function NightMarket() {
         isDark
         icon={MoonIcon}
         title="Not available now"
-        message="The Night Market opens about once an act. Your sealed cards will be waiting here when it does."
+        message="Your sealed cards will be waiting here when the Night Market next opens."
       />
     );
   }
@@ -46,7 +46,7 @@ export function NightMarket() {
         ))}
       </Grid>
       {cards.some((card) => card.revealed) ? (
-        <EstimateNote color="silver" />
+        <EstimateNote isDark />
       ) : (
         <Text variant="caption" color="silver" className="text-center">
           Tap a card to open it

@@ -9,6 +9,14 @@ import { HeartIcon } from '@/components/ui/icons';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 
+export function describeRevealedCard(offer: Offer, isWished: boolean): string {
+  const discount =
+    offer.discountPercent && `${offer.discountPercent}% off ${formatPrice(offer.originalPrice)}`;
+  return [getItemName(offer), formatPrice(offer.price), discount, isWished && 'On wishlist']
+    .filter(Boolean)
+    .join(', ');
+}
+
 export function RevealedFace({ offer, isWished }: { offer: Offer; isWished: boolean }) {
   return (
     <View

@@ -1,10 +1,18 @@
 import { COLORS, type Tier } from '@vitrine/core';
 import { BlurView } from 'expo-blur';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TierMark } from '@/components/skin/tier-mark';
 import { Glow } from '@/components/ui/glow';
 import { Text } from '@/components/ui/text';
+
+/** Inset, so that the blur samples nothing from beyond the card's corners. */
+const BLUR_STYLE = {
+  position: 'absolute',
+  inset: 6,
+  borderRadius: 11,
+  overflow: 'hidden',
+} as const;
 
 export function describeSealedCard(tier: Tier | null): string {
   return `Sealed card, ${tier?.name ?? 'unknown'} tier`;
@@ -19,7 +27,7 @@ export function SealedFace({ tier }: { tier: Tier | null }) {
       style={{ borderColor: `${color}80` }}
     >
       <Glow color={color} origin="center" opacity={0.32} />
-      <BlurView tint="dark" intensity={24} style={StyleSheet.absoluteFill} />
+      <BlurView tint="dark" intensity={24} style={BLUR_STYLE} />
       <View className="mt-2 h-12 w-12 items-center justify-center">
         <View
           className="absolute inset-0 border"

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { MarketSection } from '@/navigation/routes';
 
 const TABS: { section: MarketSection; label: string }[] = [
@@ -18,6 +19,7 @@ interface SectionTabsProps {
 }
 
 export function SectionTabs({ activeSection, onChange }: SectionTabsProps) {
+  const variant = useIsNarrow() ? 'caption' : 'body';
   return (
     <View className="border-b border-rule bg-card">
       <ScrollView
@@ -28,7 +30,7 @@ export function SectionTabs({ activeSection, onChange }: SectionTabsProps) {
         <View
           role="tablist"
           aria-label="Markets"
-          className="grow flex-row justify-between gap-1 px-4"
+          className="grow flex-row justify-between gap-3 px-4"
         >
           {TABS.map(({ section, label }) => {
             const isActive = section === activeSection;
@@ -44,6 +46,7 @@ export function SectionTabs({ activeSection, onChange }: SectionTabsProps) {
                 )}
               >
                 <Text
+                  variant={variant}
                   weight={isActive ? 'semibold' : 'regular'}
                   color={isActive ? 'carbon' : 'pebble'}
                 >

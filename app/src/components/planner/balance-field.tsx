@@ -1,4 +1,4 @@
-import { COLORS, CURRENCY_NAMES, formatAmount, parseBalance, type Cost } from '@vitrine/core';
+import { CURRENCY_NAMES, formatAmount, parseBalance, type Cost } from '@vitrine/core';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
@@ -33,12 +33,12 @@ export function BalanceField({ currency }: { currency: keyof Cost }) {
           onChangeText={changeText}
           onFocus={() => setAmountAtFocus(getStoredAmount())}
           placeholder="0"
-          placeholderTextColor={COLORS.pebble}
+
           inputMode="numeric"
           enterKeyHint="done"
           maxLength={24}
           className={clsx(
-            'min-h-11 w-[44%] rounded-xl border bg-paper px-3 text-right font-medium text-[15px] text-carbon web:outline-none',
+            'min-h-11 w-[44%] rounded-xl border bg-paper px-3 text-right font-medium text-[15px] text-carbon placeholder:text-pebble web:outline-none',
             parsed.kind === 'invalid' ? 'border-garnet' : 'border-rule focus:border-carbon',
           )}
         />

@@ -75,7 +75,7 @@ export function Planner({ items }: { items: PlanItem[] }) {
       <FlatList {...EDGE_TO_EDGE_ROW} data={items} renderItem={renderChip} />
       {plan.shortfall > 0 && <TopUpOptions plan={plan} />}
       <Text variant="caption" className="text-center">
-        Estimate: the price at checkout may differ. Vitrine sells nothing.
+        Estimate · the price at checkout may differ.{'\n'}Vitrine sells nothing.
       </Text>
     </Screen>
   );

@@ -1,41 +1,10 @@
 import type { AlertSettings } from '@vitrine/core';
-import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { LinkRow } from '@/components/ui/link-row';
-import { OptionSheet } from '@/components/ui/option-sheet';
+import { TimeRow } from '@/components/settings/time-row';
 import { Divider, Panel } from '@/components/ui/panel';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { useRuntime } from '@/hooks/use-runtime';
-
-const WHOLE_HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
-
-interface TimeRowProps {
-  label: string;
-  time: string;
-  /** The other end of the quiet hours: equal ends would make them empty. */
-  excludedTime: string;
-  onChange(time: string): void;
-}
-
-function TimeRow({ label, time, excludedTime, onChange }: TimeRowProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const options = WHOLE_HOURS.filter((option) => option !== excludedTime);
-  return (
-    <>
-      <LinkRow label={label} value={time} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <OptionSheet
-          title={label}
-          options={options}
-          value={time}
-          onChange={onChange}
-          onClosed={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function AlertSettingsPanel() {
   const store = useRuntime().stores.alertSettings;

@@ -45,8 +45,7 @@ export function ShareLinkActions({ request }: { request: ShareRequest }) {
             {link ? url : 'Making your link…'}
           </Text>
           <Text variant="caption">
-            {link ? `Works until ${formatLocalDateTime(link.expiresAt)}. ` : ''}Shows skins, not who
-            you are.
+            Anonymous{link && ` · works until ${formatLocalDateTime(link.expiresAt)}`}
           </Text>
         </View>
       )}

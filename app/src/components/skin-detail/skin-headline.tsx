@@ -1,4 +1,4 @@
-import { formatSelectionCost, type CostLines, type Skin, type Tier } from '@vitrine/core';
+import { formatSelectionCost, sumCost, type CostLines, type Skin, type Tier } from '@vitrine/core';
 import { View } from 'react-native';
 
 import { TierMark } from '@/components/skin/tier-mark';
@@ -11,6 +11,7 @@ interface SkinHeadlineProps {
 }
 
 export function SkinHeadline({ skin, tier, lines }: SkinHeadlineProps) {
+  const { premium, upgrade } = sumCost(lines);
   const overline = [tier?.name, skin.collection && `${skin.collection} collection`]
     .filter(Boolean)
     .join(' · ');
@@ -37,7 +38,7 @@ export function SkinHeadline({ skin, tier, lines }: SkinHeadlineProps) {
         >
           {formatSelectionCost(lines)}
         </Text>
-        <Text variant="caption">Estimate</Text>
+        {premium + upgrade > 0 && <Text variant="caption">Estimate</Text>}
       </View>
     </View>
   );

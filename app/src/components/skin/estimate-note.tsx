@@ -1,9 +1,8 @@
 import { Text } from '@/components/ui/text';
-import type { ColorName } from '@/constants/theme';
 
-export function EstimateNote({ color }: { color?: ColorName }) {
+export function EstimateNote({ isDark }: { isDark?: boolean }) {
   return (
-    <Text variant="caption" color={color} className="text-center">
+    <Text variant="caption" color={isDark ? 'silver' : 'pebble'} className="text-center">
       Estimate · the game shows the final price
     </Text>
   );

@@ -2,18 +2,15 @@ import { formatPrice, getItemName, type Offer } from '@vitrine/core';
 
 import { Tile } from '@/components/skin/tile';
 import { useOfferLink } from '@/components/skin/use-offer-link';
-import type { BadgeProps } from '@/components/ui/badge';
 
 interface OfferTileProps {
   offer: Offer;
   /** Replaces the offer's own price. */
   price?: string;
   note?: string | null;
-  /** Replaces the owned or wishlist badge. */
-  badge?: BadgeProps;
 }
 
-export function OfferTile({ offer, price, note, badge }: OfferTileProps) {
+export function OfferTile({ offer, price, note }: OfferTileProps) {
   const link = useOfferLink(offer);
   const name = getItemName(offer);
   return (
@@ -24,7 +21,7 @@ export function OfferTile({ offer, price, note, badge }: OfferTileProps) {
       type={offer.type}
       price={price ?? formatPrice(offer.price, offer.currency)}
       note={note}
-      badge={badge ?? link.badge}
+      badge={link.badge}
       onPress={link.openDetail}
     />
   );

@@ -8,18 +8,19 @@ interface PageHeadingProps {
   overline: string;
   title: string;
   trailing?: ReactNode;
+  isDark?: boolean;
 }
 
-export function PageHeading({ overline, title, trailing }: PageHeadingProps) {
+export function PageHeading({ overline, title, trailing, isDark }: PageHeadingProps) {
   return (
     <View className="gap-1.5">
       <SplitRow>
-        <Text variant="label" className="shrink">
+        <Text variant="label" color={isDark ? 'silver' : 'graphite'} className="shrink">
           {overline}
         </Text>
         {trailing}
       </SplitRow>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant="display" color={isDark ? 'card' : 'carbon'}>
         {title}
       </Text>
     </View>

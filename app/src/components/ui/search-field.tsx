@@ -1,4 +1,4 @@
-import { COLORS, MAX_QUERY_LENGTH } from '@vitrine/core';
+import { MAX_QUERY_LENGTH } from '@vitrine/core';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChange, onFocus }: SearchFieldProp
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={COLORS.pebble}
+
         value={value}
         onChangeText={onChange}
         onFocus={() => {
@@ -40,7 +40,7 @@ export function SearchField({ label, value, onChange, onFocus }: SearchFieldProp
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 font-regular text-[15px] text-carbon web:outline-none"
+        className="min-h-11 min-w-0 flex-1 font-regular text-[15px] text-carbon placeholder:text-pebble web:outline-none"
       />
       {value !== '' && (
         <IconButton icon={CloseIcon} size={17} label="Clear text" onPress={() => onChange('')} />

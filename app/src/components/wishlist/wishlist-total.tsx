@@ -6,10 +6,12 @@ import { Button } from '@/components/ui/button';
 import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useRouter } from '@/hooks/use-router';
 
 export function WishlistTotal({ cost, onLayout }: { cost: Cost } & Pick<ViewProps, 'onLayout'>) {
   const { navigate } = useRouter();
+  const isNarrow = useIsNarrow();
   return (
     <View
       role="group"
@@ -33,9 +35,10 @@ export function WishlistTotal({ cost, onLayout }: { cost: Cost } & Pick<ViewProp
             )}
           </View>
           <Button
-            label="Plan top-up"
+            label={isNarrow ? 'Plan' : 'Plan top-up'}
+            aria-label="Plan top-up"
             onPress={() => navigate('Planner')}
-            className="max-w-full grow"
+            className="min-w-[88px]"
           />
         </SplitRow>
       </View>

@@ -8,6 +8,9 @@ import { describeDatabaseError } from './describe-database-error';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_CODE = '3D000';
 
+const CLOSE_CONNECTIONS_SQL =
+  'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user';
+
 export async function executeSql(
   databaseUrl: string,
   sql: string,
@@ -34,7 +37,11 @@ async function createDatabase(url: string) {
   );
   return {
     url,
-    drop: () => executeSql(maintenanceUrl, `DROP DATABASE ${identifier} WITH (FORCE)`),
+    async drop() {
+      // DROP DATABASE WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+      await executeSql(maintenanceUrl, CLOSE_CONNECTIONS_SQL, [getDatabaseName(url)]);
+      await executeSql(maintenanceUrl, `DROP DATABASE ${identifier}`);
+    },
   };
 }
 

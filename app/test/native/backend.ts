@@ -51,6 +51,9 @@ export async function syncDeviceClock() {
 export async function connectBackend() {
   handleHttpRequest.mockImplementation(sendToLoopback);
   await control.reset();
+  // The reset rewinds the clock. Without a new token epoch, a token could equal one from an earlier
+  // test, and the server would answer with that test's cached storefront.
+  await Promise.all(['Ava', 'Ben'].map(control.expireTokens));
   await syncDeviceClock();
 }
 

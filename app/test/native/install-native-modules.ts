@@ -22,6 +22,12 @@ const expoModules = [
   secureStoreModule,
   linkingModule,
   createExpoModule('ExpoCrypto', { randomUUID }),
+  createExpoModule('ExpoHaptics', {
+    impactAsync: jest.fn(),
+    notificationAsync: jest.fn(),
+    performHapticsAsync: jest.fn(),
+    selectionAsync: jest.fn(),
+  }),
   createExpoModule('ExpoLocalization', {
     getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }],
   }),

@@ -43,6 +43,7 @@ test.each(['http://vitrine.example', 'https://', undefined])('refuses the API UR
 
 describe('a cold background run on a locked phone, after the reset', () => {
   beforeEach(async () => {
+    await control.setDailyStore('Ava', [{ skin: 'Reaver Vandal' }]);
     await launchAsPlayer('Ava');
     await addToWishlist('Sakura Vandal');
     await closeApp();

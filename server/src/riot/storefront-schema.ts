@@ -94,6 +94,12 @@ const sectionsSchema = z.object({
   UpgradeCurrencyStore: fallBackToNull(z.object({ UpgradeCurrencyOffers: wrappedOffersSchema })),
 });
 
+/** An empty object is an account without game data. Any other body needs one readable section. */
+const responseSchema = z.union([
+  sectionsSchema.refine((sections) => Object.values(sections).some(Boolean)),
+  z.strictObject({}).transform((emptyBody) => sectionsSchema.parse(emptyBody)),
+]);
+
 /** Compiled, because every player's storefront passes through it at the reset. */
-export const storefrontSchema = z.compile(sectionsSchema);
+export const storefrontSchema = z.compile(responseSchema);
 export type RiotStorefront = z.infer<typeof storefrontSchema>;

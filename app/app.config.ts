@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   backgroundColor: COLORS.paper,
   primaryColor: COLORS.bronze,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   extra: { apiUrl: apiUrl.href },
   ios: {
     bundleIdentifier: APP_ID,

@@ -16,11 +16,17 @@ const UNCOMPILED_PACKAGES = [
 
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = transform[SOURCE_PATTERN];
+  // Compiles components as Metro does with `experiments.reactCompiler`.
+  const babelTransform = [
+    transformer,
+    { ...options, caller: { ...options.caller, supportsReactCompiler: true } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.native.test.ts?(x)'],
     resolver: '<rootDir>/test/native/resolver.js',
-    transform: { '\\.mjs$': transform[SOURCE_PATTERN] },
+    transform: { '/app/src/.+\\.tsx?$': babelTransform, '\\.mjs$': transform[SOURCE_PATTERN] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

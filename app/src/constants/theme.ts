@@ -4,6 +4,7 @@ import { Easing } from 'react-native-reanimated';
 export type ColorName = keyof typeof COLORS;
 
 export const GUTTER = 20;
+export const TOP_BAR_HEIGHT = 52;
 export const MOTION = { duration: 280, easing: Easing.out(Easing.cubic) };
 export const FLOATING_SHADOW = { boxShadow: `0 8px 28px ${COLORS.carbon}21` };
 

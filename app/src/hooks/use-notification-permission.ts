@@ -1,10 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { noop, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '@/hooks/use-runtime';
 import { QUERY_KEYS } from '@/services/query-keys';
 
 export function useNotificationPermission() {
-  const { services, queryClient } = useRuntime();
+  const { services, queryClient, storeCheck } = useRuntime();
   const queryKey = QUERY_KEYS.notificationPermission;
   const { data: permission } = useQuery({
     queryKey,
@@ -12,7 +12,10 @@ export function useNotificationPermission() {
   });
   const request = useMutation({
     mutationFn: () => services.notifier.requestPermission(),
-    onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
+    onSuccess(answer) {
+      queryClient.setQueryData(queryKey, answer);
+      storeCheck.reconcileState().catch(noop);
+    },
   });
   return { permission, request };
 }

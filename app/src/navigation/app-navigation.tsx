@@ -1,11 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { COLORS } from '@vitrine/core';
-import { useLinkingURL } from 'expo-linking';
+import { clearInitialURL, useLinkingURL } from 'expo-linking';
 import { useState, type ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { useRuntime } from '@/hooks/use-runtime';
 import { LINKING_CONFIG } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/root-navigator';
@@ -39,11 +39,13 @@ export function AppNavigation({ SignInView, linkPrefixes }: AppNavigationProps) 
             config: LINKING_CONFIG,
             getInitialURL: () => latestUrl,
           }}
+          // Otherwise a recreated Android activity would open the same link again.
+          onReady={clearInitialURL}
           documentTitle={{ enabled: false }}
         >
-          <BottomSheetModalProvider>
+          <SheetHost>
             <RootNavigator SignInView={SignInView} />
-          </BottomSheetModalProvider>
+          </SheetHost>
         </NavigationContainer>
       ) : (
         <OnboardingScreen />

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '@/components/chrome/tab-bar';
 import { useIsSignedIn } from '@/hooks/use-account';
 import type { TabRoutes } from '@/navigation/routes';
+import { TabLayout } from '@/navigation/tab-layout';
 import { HistoryScreen } from '@/screens/history-screen';
 import { HomeScreen } from '@/screens/home-screen';
 import { MarketScreen } from '@/screens/market-screen';
@@ -16,7 +17,8 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Search" component={SearchScreen} />

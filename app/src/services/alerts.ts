@@ -58,11 +58,16 @@ export function createAlertService({
     createPlan: (settings: AlertSettings, time: PlanningTime) => PlannedNotification[],
   ) {
     const settings = await stores.alertSettings.loadValue();
+    const isPermitted = (await services.notifier.getPermission()) === 'granted';
     const time = serverClock.getPlanningTime();
+    // iOS can discard what is scheduled without permission, so later notifications wait for it.
+    const planned = createPlan(settings, time).filter(
+      ({ deliverAt }) => isPermitted || deliverAt <= time.deviceNow,
+    );
     await syncNotifications(
       services.notifier,
       stores.scheduledNotifications,
-      createPlan(settings, time),
+      planned,
       time.deviceNow,
     );
   }

@@ -52,7 +52,8 @@ export function startForegroundWork(runtime: Runtime): () => void {
     publishTime();
   }
 
-  refreshAll();
+  // iOS also mounts the screens when it launches the app for the background task.
+  if (AppState.currentState !== 'background') refreshAll();
   const timer = setInterval(publishTime, SECOND_MS);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') refreshAll();

@@ -103,6 +103,15 @@ test('a reminder arrives only on a day without a check', async () => {
   ]);
 });
 
+test('reminders are scheduled once notifications are permitted', async () => {
+  const getPermission = vi.spyOn(device.notifier, 'getPermission').mockResolvedValue('denied');
+  await runColdCheck();
+  expect(device.notifier.listPending()).toEqual([]);
+  getPermission.mockResolvedValue('granted');
+  await runColdCheck();
+  expect(device.notifier.listPending()).toHaveLength(31);
+});
+
 test('turning both alerts off cancels everything pending', async () => {
   await changeSettings({ hasQuietHours: true });
   await runColdCheck();

@@ -13,7 +13,7 @@ export function createMemoryStorage() {
   };
 }
 
-/** Like a phone, it delivers while the app is closed, and shows no id that is still in the tray. */
+/** Like a phone, it delivers while the app is closed, and skips an id that is still in the tray. */
 function createFakeNotifier(clock) {
   const pending = new Map();
   const delivered = [];
@@ -23,16 +23,17 @@ function createFakeNotifier(clock) {
     for (const [id, notification] of pending) {
       if (notification.at > clock.now()) continue;
       pending.delete(id);
-      if (!trayIds.has(id))
-        delivered.push({ ...notification, localHour: new Date(notification.at).getHours() });
+      delivered.push({ ...notification, localHour: new Date(notification.at).getHours() });
       trayIds.add(id);
     }
   }
 
   return {
     deliverDue,
+    getPermission: async () => 'granted',
     async schedule(title, body, at, { id, target }) {
       deliverDue();
+      if (trayIds.has(id)) return;
       pending.set(id, { id, title, body, target, at: Math.max(at.getTime(), clock.now()) });
     },
     async cancel(id) {

@@ -3,6 +3,7 @@ import '../../global.css';
 import { cleanupAsync, configure, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { createRuntime } from '@/services/runtime';
 
 import { defineBackgroundTask } from '../../device/background-task';
@@ -56,7 +57,7 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export const pressButton = (name: string | RegExp) => pressControl('button', name);
 
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) => pressControl(TAB_ROLE, name);
 
 export async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();

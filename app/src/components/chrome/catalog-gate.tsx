@@ -8,6 +8,7 @@ import { WifiOffIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useSkinData } from '@/hooks/use-skin-data';
 
 interface CatalogGateProps {
   skeleton: ReactNode;
@@ -16,9 +17,10 @@ interface CatalogGateProps {
 
 /** Shows a skeleton, or a way to retry, until a first catalog is on the device. */
 export function CatalogGate({ skeleton, children }: CatalogGateProps) {
-  const { catalog } = useRuntime();
-  const { data, isError } = useQuery({ ...catalog.query, enabled: false });
-  if (data) return children(data);
+  const { query, reloadCatalog } = useRuntime().catalog;
+  const { isError } = useQuery({ ...query, enabled: false });
+  const { catalog } = useSkinData();
+  if (catalog) return children(catalog);
   return (
     <Screen>
       {isError ? (
@@ -27,7 +29,7 @@ export function CatalogGate({ skeleton, children }: CatalogGateProps) {
           title="Could not load the skins"
           message="Vitrine needs a connection once to download them. After that they work offline."
         >
-          <Button label="Retry" onPress={catalog.reloadCatalog} />
+          <Button label="Retry" onPress={reloadCatalog} />
         </EmptyState>
       ) : (
         <Skeleton label="Loading skins">{skeleton}</Skeleton>

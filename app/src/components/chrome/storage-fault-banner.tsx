@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';
 import { TriangleAlertIcon } from '@/components/ui/icons';
-import { FLOATING_SHADOW } from '@/constants/theme';
+import { FLOATING_SHADOW, TOP_BAR_HEIGHT } from '@/constants/theme';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { StorageFault } from '@/store/document-storage';
 
@@ -30,8 +30,8 @@ export function StorageFaultBanner() {
   if (!fault) return null;
   return (
     <View
-      className="absolute inset-x-5 rounded-2xl"
-      style={{ ...FLOATING_SHADOW, top: insets.top + 64 }}
+      className="absolute inset-x-5 mt-3 rounded-2xl"
+      style={{ ...FLOATING_SHADOW, top: insets.top + TOP_BAR_HEIGHT }}
     >
       <Banner
         icon={TriangleAlertIcon}

@@ -11,6 +11,7 @@ import {
 } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import type { TabRoutes } from '@/navigation/routes';
 
 const TAB_ICONS = {
@@ -35,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

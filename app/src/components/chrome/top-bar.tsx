@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/icon-button';
 import { BellIcon, ChevronLeftIcon, SettingsIcon, UserIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
+import { TOP_BAR_HEIGHT } from '@/constants/theme';
 import { usePlayerStores } from '@/hooks/use-account';
 import { useRouter } from '@/hooks/use-router';
 
@@ -20,7 +21,7 @@ export function TopBar({ title, leading, trailing }: TopBarProps) {
   const insets = useSafeAreaInsets();
   return (
     <View className="border-b border-rule bg-card" style={{ paddingTop: insets.top }}>
-      <View className="h-[52px] flex-row items-center px-2">
+      <View className="flex-row items-center px-2" style={{ height: TOP_BAR_HEIGHT }}>
         <View className="min-w-11 flex-1 flex-row">{leading}</View>
         <Text
           variant={title ? 'body' : 'wordmark'}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { MarketSection } from '@/navigation/routes';
 
@@ -37,7 +38,7 @@ export function SectionTabs({ activeSection, onChange }: SectionTabsProps) {
             return (
               <Touchable
                 key={section}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isActive}
                 onPress={() => onChange(section)}
                 className={clsx(

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRuntime } from '@/hooks/use-runtime';
 
 /** Stores each valid amount as it is typed. Invalid text restores the amount held at focus. */
@@ -13,6 +14,7 @@ export function BalanceField({ currency }: { currency: keyof Cost }) {
   const [amountAtFocus, setAmountAtFocus] = useState(getStoredAmount);
   const [text, setText] = useState(amountAtFocus > 0 ? formatAmount(amountAtFocus) : '');
   const parsed = parseBalance(text);
+  useAnnouncement(parsed.kind === 'invalid' ? parsed.message : null);
   const label = `Your ${CURRENCY_NAMES[currency]}`;
 
   function changeText(newText: string) {

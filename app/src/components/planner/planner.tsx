@@ -10,7 +10,8 @@ import {
   type TopUpPlan,
 } from '@vitrine/core';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, KeyboardAvoidingView, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlanSummary } from '@/components/planner/plan-summary';
 import { TopUpOptions } from '@/components/planner/top-up-options';
@@ -18,7 +19,7 @@ import { Chip } from '@/components/ui/chip';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { EDGE_TO_EDGE_ROW } from '@/constants/theme';
+import { EDGE_TO_EDGE_ROW, FILL, TOP_BAR_HEIGHT } from '@/constants/theme';
 import { useSkinData } from '@/hooks/use-skin-data';
 import { useTopUpPlan } from '@/hooks/use-top-up-plan';
 
@@ -39,6 +40,7 @@ const describeItem = ({ skin, selection }: PlanItem) =>
   `${skin.name} · ${describeSelection(skin, selection)}`;
 
 export function Planner({ items }: { items: PlanItem[] }) {
+  const insets = useSafeAreaInsets();
   const { pricing } = useSkinData();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [buysRadianite, setBuysRadianite] = useState(false);
@@ -61,22 +63,30 @@ export function Planner({ items }: { items: PlanItem[] }) {
   }
 
   return (
-    <Screen>
-      <PageHeading
-        overline={`Planner · ${includedItems.length} of ${formatCount(items.length, 'skin')}`}
-        title={includedItems.length > 0 ? describePlan(plan) : 'Tick a skin to plan'}
-      />
-      <PlanSummary
-        cost={cost}
-        plan={plan}
-        buysRadianite={buysRadianite}
-        onChangeBuysRadianite={setBuysRadianite}
-      />
-      <FlatList {...EDGE_TO_EDGE_ROW} data={items} renderItem={renderChip} />
-      {plan.shortfall > 0 && <TopUpOptions plan={plan} />}
-      <Text variant="caption" className="text-center">
-        Estimate · the price at checkout may differ.{'\n'}Vitrine sells nothing.
-      </Text>
-    </Screen>
+    // iOS insets the scroll view itself. Edge-to-edge Android does not resize for the keyboard.
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      keyboardVerticalOffset={insets.top + TOP_BAR_HEIGHT}
+      style={FILL}
+    >
+      <Screen>
+        <PageHeading
+          overline={`Planner · ${includedItems.length} of ${formatCount(items.length, 'skin')}`}
+          title={includedItems.length > 0 ? describePlan(plan) : 'Tick a skin to plan'}
+        />
+        <PlanSummary
+          cost={cost}
+          plan={plan}
+          buysRadianite={buysRadianite}
+          onChangeBuysRadianite={setBuysRadianite}
+        />
+        <FlatList {...EDGE_TO_EDGE_ROW} data={items} renderItem={renderChip} />
+        {plan.shortfall > 0 && <TopUpOptions plan={plan} />}
+        <Text variant="caption" className="text-center">
+          Estimate · the price at checkout may differ.{'\n'}Vitrine sells nothing.
+        </Text>
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }

@@ -81,6 +81,7 @@ export function SkinSearch({ catalog }: { catalog: CatalogIndex }) {
         ref={listRef}
         data={results}
         numColumns={2}
+        drawDistance={120}
         keyExtractor={getSkinId}
         renderItem={renderSkin}
         contentContainerStyle={{ paddingHorizontal: 16 }}

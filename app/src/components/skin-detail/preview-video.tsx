@@ -11,6 +11,7 @@ export function PreviewVideo({ url }: { url: string }) {
   const isFocused = useIsFocused();
   const player = useVideoPlayer(url, (created) => {
     created.loop = true;
+    created.audioMixingMode = 'duckOthers';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 

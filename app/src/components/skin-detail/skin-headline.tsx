@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { TierMark } from '@/components/skin/tier-mark';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface SkinHeadlineProps {
   skin: Skin;
@@ -12,6 +13,8 @@ interface SkinHeadlineProps {
 
 export function SkinHeadline({ skin, tier, lines }: SkinHeadlineProps) {
   const { premium, upgrade } = sumCost(lines);
+  const cost = formatSelectionCost(lines);
+  useAnnouncement(cost);
   const overline = [tier?.name, skin.collection && `${skin.collection} collection`]
     .filter(Boolean)
     .join(' · ');
@@ -29,14 +32,14 @@ export function SkinHeadline({ skin, tier, lines }: SkinHeadlineProps) {
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text
           testID="headline-cost"
-          aria-live="polite"
+
           variant="title"
           weight="medium"
           color="bronze"
           isTabular
           className="shrink"
         >
-          {formatSelectionCost(lines)}
+          {cost}
         </Text>
         {premium + upgrade > 0 && <Text variant="caption">Estimate</Text>}
       </View>

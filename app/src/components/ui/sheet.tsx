@@ -6,6 +6,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { CloseIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { GUTTER, MOTION } from '@/constants/theme';
+import { registerOpenSheet } from '@/store/open-sheets';
 
 interface SheetProps {
   title: string;
@@ -45,8 +47,14 @@ export function useCloseSheet(): () => void {
 /** Opens when mounted. */
 export function Sheet({ title, onClosed, isTall, action, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
+
+  useEffect(() => registerOpenSheet(), []);
+
+  // A notification tap or a link can open another screen underneath.
+  useEffect(() => navigation.addListener('blur', closeSheet), [navigation, closeSheet]);
 
   useEffect(() => {
     Keyboard.dismiss();

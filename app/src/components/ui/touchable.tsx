@@ -1,9 +1,16 @@
 import { clsx } from 'clsx';
-import { selectionAsync } from 'expo-haptics';
-import { Pressable, type PressableProps } from 'react-native';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress(): void;
+}
+
+/** On Android, `selectionAsync` is a raw vibration that ignores the system's haptics setting. */
+function playTapHaptic(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : selectionAsync();
 }
 
 /** The base of every control: a pressed look and a haptic tick. */
@@ -13,7 +20,7 @@ export function Touchable({ className, onPress, ...props }: TouchableProps) {
       role="button"
       className={clsx('active:scale-[0.98] active:opacity-80', className)}
       onPress={() => {
-        void selectionAsync();
+        void playTapHaptic();
         onPress();
       }}
       {...props}

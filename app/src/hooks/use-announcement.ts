@@ -1,0 +1,12 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `text` when it changes. iOS has no live regions. */
+export function useAnnouncement(text: string | null): void {
+  const previousTextRef = useRef(text);
+  useEffect(() => {
+    if (text !== null && text !== previousTextRef.current)
+      AccessibilityInfo.announceForAccessibility(text);
+    previousTextRef.current = text;
+  }, [text]);
+}

@@ -67,43 +67,61 @@ test('a revealed card sets the wishlist price', async ({ phone, control }) => {
   await expect(phone.getSkin('Oni Phantom')).toContainText('1,118 VPIn your Night Market');
 });
 
-test("a sealed card's name and price are given away nowhere", async ({
-  phone,
-  page,
-  backend,
-  control,
-}) => {
-  await control.putInNightMarket('Ava', 'Oni Phantom');
-  await phone.addToWishlist('Oni Phantom');
-  await phone.signIn('Ava');
-  await expect
-    .poll(() => phone.listNotificationTitles('delivered'))
-    .toContain('A wished skin is in your Night Market');
-  const [{ skinId }] = (await control.getOffers('Ava')).nightMarket;
-  const secret = new RegExp(`Oni Phantom|1,118|${skinId}`);
-  expect(JSON.stringify(await page.evaluate(() => vitrineDev.listNotifications()))).not.toMatch(
-    secret,
-  );
+test.describe('a sealed card', () => {
+  test('has its name and price in neither the page nor the accessibility tree', async ({
+    phone,
+    page,
+    backend,
+    control,
+  }) => {
+    await control.putInNightMarket('Ava', 'Sakura Vandal', { discountPercent: 21 });
+    await phone.signIn('Ava');
+    const [{ skinId }] = (await control.getOffers('Ava')).nightMarket;
+    const secret = new RegExp(`Sakura Vandal|1,007|${skinId}`);
 
-  const expectedTextsByPath = {
-    '/market?section=nightMarket': 'Tap a card',
-    '/alerts': 'A wished skin is in your Night Market',
-    [await createShareLink(backend, 'Ben', 'discount')]: 'No skins in common',
-    [await createShareLink(backend, 'Ava', 'discount')]: 'No skins in common',
-  };
-  for (const [path, expectedText] of Object.entries(expectedTextsByPath)) {
-    await phone.openPath(path);
-    await expect(phone.getText(expectedText)).toBeVisible();
-    expect(await page.content(), path).not.toMatch(secret);
-    expect(await page.locator('body').ariaSnapshot(), path).not.toMatch(secret);
-  }
+    const expectedTextsByPath = {
+      [await createShareLink(backend, 'Ben', 'discount')]: 'No skins in common',
+      [await createShareLink(backend, 'Ava', 'discount')]: 'No skins in common',
+      '/market?section=nightMarket': 'Tap a card',
+    };
+    for (const [path, expectedText] of Object.entries(expectedTextsByPath)) {
+      await phone.openPath(path);
+      await expect(phone.getText(expectedText)).toBeVisible();
+      expect(await page.content(), path).not.toMatch(secret);
+      expect(await page.locator('body').ariaSnapshot(), path).not.toMatch(secret);
+    }
 
-  await phone.openPath('/wishlist');
-  await expect(phone.getSkin('Oni Phantom')).toHaveAccessibleName(
-    'Oni Phantom, Level 1, 1,775 VP, Not seen yet',
-  );
-  await phone.getSkin('Oni Phantom').click();
-  await expect(phone.getGroup('Cost of this selection')).toContainText('Skin1,775 VP');
+    await phone
+      .getButton(/^Sealed card/)
+      .first()
+      .click();
+    await expect(phone.getSkin('Sakura Vandal')).toContainText('1,007 VP');
+  });
+
+  test.describe('that holds a wished skin', () => {
+    test.beforeEach(async ({ phone, control }) => {
+      await control.putInNightMarket('Ava', 'Oni Phantom');
+      await phone.addToWishlist('Oni Phantom');
+      await phone.signIn('Ava');
+    });
+
+    test('is announced without its name or price', async ({ phone, page }) => {
+      await phone.getButton(/^Alerts/).click();
+      await expect(phone.getText('A wished skin is in your Night Market').first()).toBeVisible();
+      const notifications = await page.evaluate(() => vitrineDev.listNotifications());
+      expect(JSON.stringify(notifications)).not.toMatch(/Oni Phantom|1,118/);
+      expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Oni Phantom|1,118/);
+    });
+
+    test('changes neither the wishlist nor Skin detail', async ({ phone }) => {
+      await phone.openTab('Wishlist');
+      await expect(phone.getSkin('Oni Phantom')).toHaveAccessibleName(
+        'Oni Phantom, Level 1, 1,775 VP, Not seen yet',
+      );
+      await phone.getSkin('Oni Phantom').click();
+      await expect(phone.getGroup('Cost of this selection')).toContainText('Skin1,775 VP');
+    });
+  });
 });
 
 test.describe('with reduced motion', () => {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@vitrine/core';
 import { Agent, type Dispatcher, errors, request } from 'undici';
 
-import packageJson from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import { ApiError } from '../api-error';
 
 const USER_AGENT = `Vitrine/${packageJson.version}`;

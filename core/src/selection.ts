@@ -36,11 +36,12 @@ export function describeSelection(skin: Skin, selection: Selection): string {
   return `Level ${selection.levelIndex}${variant ? ` · ${variant.name}` : ''}`;
 }
 
-/** A variant without a video gets none, since the level's video shows another colour. */
+/** A variant without a video of its own gets the level's, which shows the base colour. */
 export function getSelectionMedia(skin: Skin, selection: Selection) {
   const variant = findVariant(skin, selection);
   return {
     imageUrl: variant?.imageUrl ?? skin.imageUrl,
-    videoUrl: (variant ?? skin.levels[selection.levelIndex - 1])?.videoUrl ?? null,
+    videoUrl: variant?.videoUrl ?? skin.levels[selection.levelIndex - 1]?.videoUrl ?? null,
+    isVideoOfOtherColor: variant?.videoUrl === null,
   };
 }

@@ -1,6 +1,6 @@
 import type { Offer, Skin, StoreSnapshot, Tier } from '../src';
 
-export const PREMIUM_TIER: Tier = { id: 'premium', name: 'Premium', rank: 3, color: '#d1548d' };
+const PREMIUM_TIER: Tier = { id: 'premium', name: 'Premium', rank: 3, color: '#d1548d' };
 export const DELUXE_TIER: Tier = { id: 'deluxe', name: 'Deluxe', rank: 2, color: '#009587' };
 
 export function buildSkin(overrides: Partial<Skin> = {}): Skin {

@@ -29,6 +29,25 @@ test('an unknown skin is a placeholder with its price', async ({ phone, control 
   await expect(phone.getGroup('Daily offers')).toHaveText('Ion Sheriff1,775 VPNew skin2,375 VP');
 });
 
+test('a placeholder is mended once the catalog has its skin', async ({ phone, page, control }) => {
+  await page.clock.install();
+  await page.reload();
+  await control.setDailyStore('Ava', [{ skin: 'Mystbloom Phantom' }]);
+  await phone.signIn('Ava');
+  await phone.openTab('History');
+  await expect(phone.getGroup('Offers of the day')).toContainText('New skin');
+
+  await control.publishSkin('Mystbloom Phantom');
+  await control.changeGameVersion();
+  await control.advanceClock(20 * 60_000);
+  await expect(async () => {
+    await page.clock.fastForward('01:00');
+    await expect(phone.getGroup('Offers of the day')).toContainText('Mystbloom Phantom', {
+      timeout: 2000,
+    });
+  }).toPass();
+});
+
 test('Bundle detail prices each item and marks wished and owned ones', async ({ phone }) => {
   await phone.addToWishlist('Kuronami no Yaiba');
   await phone.signIn('Vera');

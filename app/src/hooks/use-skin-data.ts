@@ -3,6 +3,7 @@ import {
   collectSkinIds,
   findBestOffers,
   listLiveOffers,
+  MINUTE_MS,
   resolveMarkets,
   type PricingContext,
 } from '@vitrine/core';
@@ -13,6 +14,8 @@ import { usePlayerStores } from '@/hooks/use-account';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useResource } from '@/hooks/use-resource';
 import { useRuntime } from '@/hooks/use-runtime';
+
+const UNKNOWN_SKIN_REFRESH_INTERVAL_MS = MINUTE_MS;
 
 /** Joins catalog, markets, owned items and wishlist once, for every tile and price in the app. */
 export function useJoinedSkinData() {
@@ -29,11 +32,17 @@ export function useJoinedSkinData() {
     () => resolveMarkets({ daily, nightMarket, bundles, revealedOfferIds }, catalog),
     [daily, nightMarket, bundles, revealedOfferIds, catalog],
   );
+  const offers = useMemo(() => listLiveOffers(markets, 0), [markets]);
+  // The server needs a moment to learn of a new skin, so one refresh would come too early.
+  useQuery({
+    ...runtime.catalog.query,
+    enabled: catalog !== undefined && offers.some(({ skinId }) => !catalog.findSkin(skinId)),
+    refetchInterval: UNKNOWN_SKIN_REFRESH_INTERVAL_MS,
+    notifyOnChangeProps: [],
+  });
+
   // Prices change only when an offer ends, so the last end time stands in for the current time.
-  const endTimes = useMemo(
-    () => listLiveOffers(markets, 0).map(({ endsAt }) => Date.parse(endsAt)),
-    [markets],
-  );
+  const endTimes = offers.map(({ endsAt }) => Date.parse(endsAt));
   const lastEndTime = useCurrentTime((now) =>
     Math.max(0, ...endTimes.filter((time) => time <= now)),
   );

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Countdown } from '@/components/ui/countdown';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Grid } from '@/components/ui/grid';
-import { GiftIcon, InfoIcon } from '@/components/ui/icons';
+import { GiftIcon, InfoIcon, SparkleIcon } from '@/components/ui/icons';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -39,6 +39,9 @@ export function BundleDetailScreen({ route, navigation }: RootScreenProps<'Bundl
       </Screen>
     );
   }
+  const items = [...bundle.items].sort(
+    (a, b) => Number(b.type === 'skin') - Number(a.type === 'skin'),
+  );
   return (
     <MarketPage resource="bundles">
       <View className="overflow-hidden rounded-[20px]">
@@ -59,9 +62,16 @@ export function BundleDetailScreen({ route, navigation }: RootScreenProps<'Bundl
           message="These items cannot be bought one by one."
         />
       )}
+      {items.some(({ name }) => name === null) && (
+        <Banner
+          icon={SparkleIcon}
+          title="Just released"
+          message="Names and pictures follow as soon as the catalog has them."
+        />
+      )}
       <Section title={formatCount(bundle.items.length, 'item')}>
         <Grid>
-          {bundle.items.map((item) => (
+          {items.map((item) => (
             <OfferTile
               key={item.id}
               offer={item}

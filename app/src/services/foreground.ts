@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { focusManager, noop } from '@tanstack/react-query';
 import { SECOND_MS } from '@vitrine/core';
 import { AppState } from 'react-native';
 
@@ -56,6 +56,8 @@ export function startForegroundWork(runtime: Runtime): () => void {
   if (AppState.currentState !== 'background') refreshAll();
   const timer = setInterval(publishTime, SECOND_MS);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
+    // Pauses the queries that poll.
+    focusManager.setFocused(state === 'active');
     if (state === 'active') refreshAll();
   });
   const unsubscribers = [

@@ -1,7 +1,8 @@
-import type { Bundle } from '@vitrine/core';
+import { COLORS, type Bundle } from '@vitrine/core';
 import { View } from 'react-native';
 
 import { ItemArt } from '@/components/skin/item-art';
+import { Glow } from '@/components/ui/glow';
 import { Icon } from '@/components/ui/icon';
 import { GiftIcon } from '@/components/ui/icons';
 import { Picture } from '@/components/ui/picture';
@@ -17,7 +18,9 @@ export function BundleArt({ bundle }: { bundle: Bundle }) {
       type={item?.type}
       fallback={<Icon glyph={GiftIcon} size={44} color="bronze" strokeWidth={0.8} />}
       className="h-full w-full"
-    />
+    >
+      {!item && <Glow color={COLORS.gold} origin="bottom" opacity={0.7} />}
+    </ItemArt>
   );
   return (
     <View className="aspect-[2/1] bg-plinth">

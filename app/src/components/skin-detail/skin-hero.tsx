@@ -1,5 +1,12 @@
-import { getSelectionMedia, type Selection, type Skin, type Tier } from '@vitrine/core';
-import { useState } from 'react';
+import {
+  getSelectionMedia,
+  getTopLevelIndex,
+  type Selection,
+  type Skin,
+  type Tier,
+} from '@vitrine/core';
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,7 +27,14 @@ export function SkinHero({ skin, tier, selection }: SkinHeroProps) {
   const insets = useSafeAreaInsets();
   // A video can be over 100 MB, so none loads until it is asked for.
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { imageUrl, videoUrl } = getSelectionMedia(skin, selection);
+  const { imageUrl, videoUrl, isVideoOfOtherColor } = getSelectionMedia(skin, selection);
+  const previewLabel = isVideoOfOtherColor ? 'Preview in base colour' : 'Preview';
+  const areVariantsUnlocked = selection.levelIndex === getTopLevelIndex(skin);
+
+  useEffect(() => {
+    const urls = skin.variants.flatMap((variant) => variant.imageUrl ?? []);
+    if (areVariantsUnlocked && urls.length > 0) void Image.prefetch(urls);
+  }, [skin, areVariantsUnlocked]);
 
   return (
     <View className="bg-plinth" style={{ paddingTop: insets.top }}>
@@ -44,7 +58,7 @@ export function SkinHero({ skin, tier, selection }: SkinHeroProps) {
                   isFilled
                 />
                 <Text variant="caption" color="carbon">
-                  {isPreviewOpen ? 'Close preview' : 'Preview'}
+                  {isPreviewOpen ? 'Close preview' : previewLabel}
                 </Text>
               </View>
             </Touchable>

@@ -1,4 +1,5 @@
 import type { ItemType, Tier } from '@vitrine/core';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ItemArt } from '@/components/skin/item-art';
@@ -14,6 +15,8 @@ interface TileProps {
   imageUrl: string | null;
   tier: Tier | null;
   type?: ItemType;
+  /** Replaces the mark for a missing picture. */
+  fallback?: ReactNode;
   price: string;
   note?: string | null;
   badge?: BadgeProps;
@@ -21,22 +24,25 @@ interface TileProps {
   onPress?(): void;
 }
 
-export function Tile({ name, imageUrl, tier, type, price, note, badge, onPress }: TileProps) {
+export function Tile({
+  name,
+  imageUrl,
+  tier,
+  type,
+  fallback,
+  price,
+  note,
+  badge,
+  onPress,
+}: TileProps) {
   const label = [name, tier?.name, price, note, badge?.label].filter(Boolean).join(', ');
-  // A player title has no picture, only its text.
-  const titleArt =
-    type === 'title' ? (
-      <Text variant="subtitle" color="bronze" maxFontSizeMultiplier={1} className="text-center">
-        “{name.replace(/ Title$/, '')}”
-      </Text>
-    ) : undefined;
   const content = (
     <>
       <ItemArt
         imageUrl={imageUrl}
         tier={tier}
         type={type}
-        fallback={titleArt}
+        fallback={fallback}
         className="mb-2 aspect-[6/5]"
       >
         {badge && <Badge {...badge} />}

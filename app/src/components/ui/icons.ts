@@ -25,6 +25,7 @@ export { default as SearchIcon } from 'lucide-react-native/icons/search';
 export { default as SettingsIcon } from 'lucide-react-native/icons/settings-2';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';
 export { default as SlidersHorizontalIcon } from 'lucide-react-native/icons/sliders-horizontal';
+export { default as SparkleIcon } from 'lucide-react-native/icons/sparkle';
 export { default as StoreIcon } from 'lucide-react-native/icons/store';
 export { default as TagIcon } from 'lucide-react-native/icons/tag';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash-2';

@@ -41,7 +41,7 @@ const VARIANTS = {
   },
 } as const;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHT_CLASSES;
   color?: ColorName;

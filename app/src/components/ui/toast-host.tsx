@@ -34,8 +34,8 @@ export function ToastHost() {
       entering={FadeIn.duration(MOTION.duration)}
       style={{
         position: 'absolute',
-        left: GUTTER,
-        right: GUTTER,
+        alignSelf: 'center',
+        marginHorizontal: GUTTER,
         bottom: insets.bottom + BOTTOM_OFFSET + extraOffset,
         pointerEvents: action ? 'auto' : 'none',
       }}
@@ -43,14 +43,15 @@ export function ToastHost() {
       <View
         role="status"
         style={FLOATING_SHADOW}
-        className="min-h-12 flex-row items-center gap-3 rounded-2xl border border-rule bg-card px-4"
+        className="min-h-11 flex-row items-center gap-3 rounded-3xl bg-slate px-5"
       >
-        <Text variant="caption" weight="medium" color="carbon" className="flex-1 py-3">
+        <Text variant="caption" weight="medium" color="card" className="shrink py-3">
           {message}
         </Text>
         {action && (
           <TextButton
             label={action.label}
+            color="gold"
             onPress={() => {
               hideToast();
               action.onPress();

@@ -47,6 +47,11 @@ export default defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its first parameter, even when it has none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['core/src/**'],
     ignores: TEST_FILES,
     rules: {

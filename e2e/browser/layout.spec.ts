@@ -21,7 +21,7 @@ for (const [sceneName, playScene] of Object.entries(SCENES)) {
     backend,
   }, testInfo) => {
     test.slow();
-    async function capture(name: string) {
+    async function captureScreen(name: string) {
       for (const { label, width, height, textScale } of LAYOUTS) {
         await page.setViewportSize({ width, height });
         const textStyle = await enlargeText(page, textScale);
@@ -37,6 +37,6 @@ for (const [sceneName, playScene] of Object.entries(SCENES)) {
       }
       expect.soft(await findSeriousViolations(page), name).toEqual([]);
     }
-    await playScene({ phone, backend, capture });
+    await playScene({ phone, backend, captureScreen });
   });
 }

@@ -12,13 +12,13 @@ const SCREENS_BY_SCENE = {
 for (const [sceneName, screenNames] of Object.entries(SCREENS_BY_SCENE)) {
   test(`saves the README screenshots of ${sceneName}`, async ({ phone, page, backend }) => {
     const savedNames = [];
-    async function capture(name: string) {
+    async function captureScreen(name: string) {
       if (!screenNames.includes(name)) return;
       await settleScreen(page);
       await page.screenshot({ path: `docs/screenshots/${name}.png` });
       savedNames.push(name);
     }
-    await SCENES[sceneName]({ phone, backend, capture });
+    await SCENES[sceneName]({ phone, backend, captureScreen });
     expect(savedNames).toEqual(screenNames);
   });
 }

@@ -8,7 +8,7 @@ interface SceneContext {
   phone: Phone;
   backend: Backend;
   /** Called once for each screen and state that a scene reaches. */
-  capture(name: string): Promise<void>;
+  captureScreen(name: string): Promise<void>;
 }
 
 async function fillWishlist(phone: Phone) {
@@ -32,20 +32,20 @@ async function closeSheet(phone: Phone) {
 
 /** Each scene starts as a guest on Home. Together they reach every screen in every state. */
 export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = {
-  async 'empty screens'({ phone, capture }) {
-    await capture('home-guest');
+  async 'empty screens'({ phone, captureScreen }) {
+    await captureScreen('home-guest');
     for (const tab of ['Wishlist', 'History']) {
       await phone.openTab(tab);
-      await capture(`${tab.toLowerCase()}-empty`);
+      await captureScreen(`${tab.toLowerCase()}-empty`);
     }
     await phone.getButton('Alerts').click();
-    await capture('alerts-empty');
+    await captureScreen('alerts-empty');
     await phone.goBack();
     await phone.getButton('Profile').click();
-    await capture('profile-guest');
+    await captureScreen('profile-guest');
   },
 
-  async 'onboarding and sign-in'({ phone, capture }) {
+  async 'onboarding and sign-in'({ phone, captureScreen }) {
     await phone.getButton('Sign in').click();
     await phone.page
       .getByTitle('Riot sign-in')
@@ -53,50 +53,50 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
       .getByRole('button')
       .first()
       .waitFor();
-    await capture('sign-in');
+    await captureScreen('sign-in');
     await phone.getButton('Close').click();
-    await capture('sign-in-cancelled');
+    await captureScreen('sign-in-cancelled');
     await phone.page.evaluate(() => localStorage.removeItem('consent'));
     await phone.openPath('/');
     await phone.getHeading('Never miss your skin').waitFor();
-    await capture('onboarding');
+    await captureScreen('onboarding');
   },
 
-  async search({ phone, capture }) {
+  async search({ phone, captureScreen }) {
     await phone.openSkin(LONGEST_NAME);
     await phone.goBack();
     await phone.searchSkins('reaver');
-    await capture('search');
+    await captureScreen('search');
     await phone.searchSkins('zzzz');
-    await capture('search-no-match');
+    await captureScreen('search-no-match');
     await phone.searchSkins('');
-    await capture('search-browse');
+    await captureScreen('search-browse');
     await phone.getButton(/^Sort/).click();
-    await capture('search-sort');
+    await captureScreen('search-sort');
     await closeSheet(phone);
     await phone.getButton('Filter').click();
     await phone.page.getByRole('checkbox', { name: 'Premium' }).click();
-    await capture('search-filter');
+    await captureScreen('search-filter');
   },
 
-  async 'skin detail'({ phone, capture }) {
+  async 'skin detail'({ phone, captureScreen }) {
     await phone.signIn('Ava');
     await phone.openSkin('Reaver Vandal');
     await phone.chooseSelection({ level: 2 });
-    await capture('skin-locked');
+    await captureScreen('skin-locked');
     await phone.chooseSelection({ level: 4, variant: 'Red' });
-    await capture('skin');
-    await phone.getButton('Preview').click();
-    await capture('skin-preview');
+    await captureScreen('skin');
+    await phone.getButton(/^Preview/).click();
+    await captureScreen('skin-preview');
     await phone.getButton('Close preview').click();
     await scrollToText(phone, 'Against your balance');
-    await capture('skin-cost');
+    await captureScreen('skin-cost');
   },
 
-  async 'unusual skins'({ phone, backend, capture }) {
+  async 'unusual skins'({ phone, backend, captureScreen }) {
     await backend.control.putInDailyStore('Ava', LONGEST_NAME);
     await phone.signIn('Ava');
-    await capture('home-long-name');
+    await captureScreen('home-long-name');
     const skins = {
       'long-name': LONGEST_NAME,
       owned: 'Prime Vandal',
@@ -106,22 +106,22 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
     };
     for (const [state, name] of Object.entries(skins)) {
       await phone.openSkin(name);
-      await capture(`skin-${state}`);
+      await captureScreen(`skin-${state}`);
       await phone.getButton('Add to wishlist').click();
       await phone.goBack();
     }
     await phone.openTab('Wishlist');
-    await capture('wishlist-unusual');
+    await captureScreen('wishlist-unusual');
   },
 
-  async 'wishlist and planner'({ phone, backend, capture }) {
+  async 'wishlist and planner'({ phone, backend, captureScreen }) {
     await fillWishlist(phone);
     await phone.openTab('Wishlist');
     await phone.getButton('Plan top-up').click();
     await phone.page.getByLabel('Your VP').fill('1,00');
-    await capture('planner-guest');
+    await captureScreen('planner-guest');
     await phone.getButton(/^Currency/).click();
-    await capture('planner-currency');
+    await captureScreen('planner-currency');
     await closeSheet(phone);
     await phone.goBack();
     await backend.control.setDailyStore('Ava', [
@@ -131,23 +131,23 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
       { skin: 'Sakura Classic' },
     ]);
     await phone.signIn('Ava');
-    await capture('home');
+    await captureScreen('home');
     await phone.getButton(/^Alerts/).click();
-    await capture('alerts');
+    await captureScreen('alerts');
     await phone.goBack();
     await phone.openTab('Wishlist');
-    await capture('wishlist');
+    await captureScreen('wishlist');
     await phone.getButton('Plan top-up').click();
-    await capture('planner');
+    await captureScreen('planner');
   },
 
-  async markets({ phone, backend, capture }) {
+  async markets({ phone, backend, captureScreen }) {
     await backend.control.putInNightMarket('Ava', 'Oni Phantom');
     await phone.addToWishlist('Oni Phantom');
     await phone.addToWishlist('Kuronami Vandal');
     await phone.signIn('Ava');
     await phone.openTab('Market');
-    await capture('market-daily');
+    await captureScreen('market-daily');
     await phone.openTab('Night Market');
     await phone
       .getButton(/^Sealed card/)
@@ -157,107 +157,107 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
       .getButton(/^Sealed card/)
       .first()
       .click();
-    await capture('night-market');
+    await captureScreen('night-market');
     await phone.openTab('Accessories');
-    await capture('accessories');
+    await captureScreen('accessories');
     await phone.openTab('Bundles');
-    await capture('bundles');
+    await captureScreen('bundles');
     await phone.getButton(/Kuronami/).click();
-    await capture('bundle');
+    await captureScreen('bundle');
     await scrollToText(phone, 'Player card');
-    await capture('bundle-items');
+    await captureScreen('bundle-items');
   },
 
-  async sharing({ phone, backend, capture }) {
+  async sharing({ phone, backend, captureScreen }) {
     for (const login of ['Ava', 'Ben'] as const)
       await backend.control.putInDailyStore(login, 'Reaver Vandal');
     const dailyLink = await createShareLink(backend, 'Ben', 'daily');
     const marketLink = await createShareLink(backend, 'Ben', 'discount');
     await phone.openPath(dailyLink);
     await phone.getHeading("A friend's store").waitFor();
-    await capture('shared-guest');
+    await captureScreen('shared-guest');
     await phone.getButton('Sign in').click();
     await phone.chooseLogin('Ava');
     await phone.getText('in common').waitFor();
-    await capture('shared-store');
+    await captureScreen('shared-store');
     await phone.openPath(marketLink);
     await phone.getText('in common').waitFor();
-    await capture('shared-night-market');
+    await captureScreen('shared-night-market');
     await phone.goBack();
     await phone.openMarket('Night Market');
     await phone.getButton('Share').click();
-    await capture('share-sealed');
+    await captureScreen('share-sealed');
     await closeSheet(phone);
     await phone.openTab('Home');
     await phone.getButton('Share').click();
-    await capture('share');
+    await captureScreen('share');
   },
 
-  async 'history and profile'({ phone, capture }) {
+  async 'history and profile'({ phone, captureScreen }) {
     await fillWishlist(phone);
     await phone.signIn('Vera');
     await phone.openTab('History');
-    await capture('history');
+    await captureScreen('history');
     await scrollToText(phone, 'Your wishlist');
-    await capture('history-statistics');
+    await captureScreen('history-statistics');
     await phone.getButton('Profile').click();
     await phone.getText('Next reward').waitFor();
-    await capture('profile');
+    await captureScreen('profile');
     await phone.getButton('Sign out').click();
-    await capture('sign-out');
+    await captureScreen('sign-out');
   },
 
-  async settings({ phone, capture }) {
+  async settings({ phone, captureScreen }) {
     await phone.page.evaluate(() => vitrineDev.setNotificationPermission('denied'));
     await phone.getButton('Settings').click();
     await phone.page.getByRole('switch', { name: 'Quiet hours' }).click();
-    await capture('settings');
+    await captureScreen('settings');
     await phone.getButton(/^Quiet from/).click();
-    await capture('settings-time');
+    await captureScreen('settings-time');
     await phone.chooseOption('23:00');
     await scrollToText(phone, 'Unofficial app');
-    await capture('settings-storage');
+    await captureScreen('settings-storage');
   },
 
-  async failures({ phone, backend, capture }) {
+  async failures({ phone, backend, captureScreen }) {
     await backend.control.setNightMarketOpen(false);
     await backend.control.injectFault('maintenance', { route: 'storefront' });
     await phone.signIn('Ben');
-    await capture('home-failed');
+    await captureScreen('home-failed');
     await backend.control.clearFaults();
     await phone.getButton('Retry').click();
     await phone.openMarket('Night Market');
     await phone.getHeading('Not available now').waitFor();
-    await capture('night-market-closed');
+    await captureScreen('night-market-closed');
     await backend.control.injectFault('maintenance');
     await phone.openPath('/');
     await phone.getText('Offline, showing').waitFor();
-    await capture('home-offline');
+    await captureScreen('home-offline');
     await phone.getButton('Profile').click();
     await phone.getText('Could not load your rank').waitFor();
-    await capture('profile-failed');
+    await captureScreen('profile-failed');
     await phone.openPath('/s/unknown');
     await phone.getButton('Go to Home').waitFor();
-    await capture('shared-expired');
+    await captureScreen('shared-expired');
   },
 
-  async 'loading and broken images'({ phone, backend, capture }) {
+  async 'loading and broken images'({ phone, backend, captureScreen }) {
     await phone.signIn('Ava');
     await phone.page.route('**/*', (route) =>
       route.request().resourceType() === 'image' ? route.abort() : route.fallback(),
     );
     await phone.openPath('/');
     await phone.getHeading("Today's store").waitFor();
-    await capture('home-broken-images');
+    await captureScreen('home-broken-images');
     await phone.openSkin('Reaver Vandal');
     await phone.chooseSelection({ level: 4 });
-    await capture('skin-broken-images');
+    await captureScreen('skin-broken-images');
     await phone.goBack();
     await phone.page.route(`${backend.apiUrl}/**`, (route) => route.abort());
     await phone.getButton('Settings').click();
     await phone.confirmAction('Clear cache');
     await phone.goBack();
-    await capture('search-failed');
+    await captureScreen('search-failed');
     await phone.page.route(`${backend.apiUrl}/**`, () => undefined);
     for (const [path, name] of [
       ['/', 'home-loading'],
@@ -265,7 +265,7 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
     ]) {
       await phone.openPath(path);
       await phone.page.getByRole('progressbar').waitFor();
-      await capture(name);
+      await captureScreen(name);
     }
   },
 };

@@ -5,7 +5,7 @@ export const EXCLUSIVE_TIER_ID = 'e046854e-406c-37f4-6607-19a9ba8426fc';
 
 export const buildId = (serial) => `abcdef00-0000-4000-8000-${String(serial).padStart(12, '0')}`;
 
-export const THEME_ID = buildId(1);
+const THEME_ID = buildId(1);
 export const SKIN_ID = buildId(10);
 export const LEVEL_ID = buildId(11);
 export const SECOND_LEVEL_ID = buildId(12);

@@ -52,10 +52,18 @@ export default defineConfig([
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
+    files: ['{app,server}/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: ['@vitrine/*', '!@vitrine/core'] }] },
+  },
+  {
     files: ['core/src/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', '@/*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['node:*', 'react*', 'expo*', '@/*', '@vitrine/*'] },
+      ],
     },
   },
   {

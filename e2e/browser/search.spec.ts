@@ -18,6 +18,18 @@ test('filters combine, and the sort orders what is left', async ({ phone, page }
     .toEqual(['Elderflame Vandal', 'Elderflame Dagger']);
 });
 
+test('a list that loads behind another screen mounts only its first tiles', async ({
+  phone,
+  page,
+}) => {
+  await phone.openPath('/settings');
+  await page.getByPlaceholder('Search skins').waitFor({ state: 'attached' });
+  await phone.goBack();
+  await phone.openTab('Search');
+  await expect(phone.getButton(ANY_TILE).first()).toBeVisible();
+  expect(await phone.getButton(ANY_TILE).count()).toBeLessThan(30);
+});
+
 test('no match offers a way on', async ({ phone }) => {
   await phone.searchSkins('<b>qqqq</b>');
   await expect(phone.getHeading('No skins match')).toBeVisible();

@@ -1,8 +1,7 @@
-import { useDeferredValue } from 'react';
-
 import { DayBrowser } from '@/components/history/day-browser';
 import { HistoryStatistics } from '@/components/history/history-statistics';
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { EmptyState } from '@/components/ui/empty-state';
 import { CalendarDaysIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen';
@@ -13,8 +12,6 @@ import { useRouter } from '@/hooks/use-router';
 export function HistoryScreen() {
   const { days, appearances } = useHistory();
   const { openTab } = useRouter();
-  // The statistics start below the fold, so the first paint does not wait for them.
-  const showsStatistics = useDeferredValue(true, false);
   const latestDay = days?.at(-1);
 
   return (
@@ -37,7 +34,9 @@ export function HistoryScreen() {
       {days && latestDay && (
         <>
           <DayBrowser days={days} latestDay={latestDay} />
-          {showsStatistics && <HistoryStatistics days={days} appearances={appearances} />}
+          <Deferred>
+            <HistoryStatistics days={days} appearances={appearances} />
+          </Deferred>
         </>
       )}
     </Screen>

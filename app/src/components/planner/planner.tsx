@@ -81,7 +81,13 @@ export function Planner({ items }: { items: PlanItem[] }) {
           buysRadianite={buysRadianite}
           onChangeBuysRadianite={setBuysRadianite}
         />
-        <FlatList {...EDGE_TO_EDGE_ROW} data={items} renderItem={renderChip} />
+        <FlatList
+          {...EDGE_TO_EDGE_ROW}
+          data={items}
+          initialNumToRender={4}
+          windowSize={5}
+          renderItem={renderChip}
+        />
         {plan.shortfall > 0 && <TopUpOptions plan={plan} />}
         <Text variant="caption" className="text-center">
           Estimate · the price at checkout may differ.{'\n'}Vitrine sells nothing.

@@ -1,5 +1,4 @@
 import type { Skin } from '@vitrine/core';
-import { memo, useDeferredValue } from 'react';
 
 import { SkinTile } from '@/components/skin/skin-tile';
 import { Grid } from '@/components/ui/grid';
@@ -7,15 +6,8 @@ import { Section } from '@/components/ui/section';
 
 const MAX_RELATED_COUNT = 8;
 
-export const RelatedSkins = memo(function RelatedSkins({
-  skin,
-  skins,
-}: {
-  skin: Skin;
-  skins: Skin[];
-}) {
-  // These tiles start below the fold, so the first paint does not wait for them.
-  const relatedSkins = useDeferredValue(skins, [])
+export function RelatedSkins({ skin, skins }: { skin: Skin; skins: Skin[] }) {
+  const relatedSkins = skins
     .filter((other) => other.collectionId === skin.collectionId && other.id !== skin.id)
     .slice(0, MAX_RELATED_COUNT);
   if (relatedSkins.length === 0) return null;
@@ -28,4 +20,4 @@ export const RelatedSkins = memo(function RelatedSkins({
       </Grid>
     </Section>
   );
-});
+}

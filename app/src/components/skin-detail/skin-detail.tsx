@@ -19,6 +19,7 @@ import { SkinHero } from '@/components/skin-detail/skin-hero';
 import { SkinNotices } from '@/components/skin-detail/skin-notices';
 import { VariantPicker } from '@/components/skin-detail/variant-picker';
 import { WishlistDock } from '@/components/skin-detail/wishlist-dock';
+import { Deferred } from '@/components/ui/deferred';
 import { useRouter } from '@/hooks/use-router';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSkinData } from '@/hooks/use-skin-data';
@@ -77,8 +78,10 @@ export function SkinDetail({ catalog, skin, entryId }: SkinDetailProps) {
         />
       )}
       <CostBreakdown skin={skin} lines={lines} />
-      <BalanceCheck cost={sumCost(lines)} onPlan={openPlanner} />
-      <RelatedSkins skin={skin} skins={catalog.skins} />
+      <Deferred>
+        <BalanceCheck cost={sumCost(lines)} onPlan={openPlanner} />
+        <RelatedSkins skin={skin} skins={catalog.skins} />
+      </Deferred>
     </HeroLayout>
   );
 }

@@ -41,7 +41,7 @@ export function App({ runtime, ...navigationProps }: AppNavigationProps & { runt
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="dark" />
-            <View className="flex-1 items-center bg-plinth">
+            <View className="flex-1 items-center bg-rule">
               <View className="w-full max-w-[480px] flex-1 overflow-hidden bg-paper">
                 <DataProvider>
                   <AppNavigation {...navigationProps} />

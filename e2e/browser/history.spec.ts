@@ -42,6 +42,22 @@ test('the top skins are ordered by count, then by the latest seen', async ({ pho
   ]);
 });
 
+test('a long wishlist shows its appearances ten at a time', async ({ phone }) => {
+  for (const query of ['reaver', 'elderflame']) {
+    await phone.searchSkins(query);
+    for (let count = 0; count < 5; count += 1)
+      await phone
+        .getButton(/^Add .* to wishlist$/)
+        .first()
+        .click();
+  }
+  await phone.openTab('History');
+  const rows = phone.getGroup('Wishlist appearances').getByRole('button', { name: 'saved day' });
+  await expect(rows).toHaveCount(10);
+  await phone.getButton('Show more').click();
+  await expect(rows).toHaveCount(11);
+});
+
 test('wishlist appearances count from the day of the wish', async ({ phone }) => {
   await expect(phone.getGroup('Wishlist appearances')).toContainText(
     'Oni Phantom1 of 2 saved days',

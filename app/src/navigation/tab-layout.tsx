@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { SkinDataContext, useSkinData } from '@/hooks/use-skin-data';
 
@@ -21,7 +22,8 @@ export function TabLayout({ children }: { children: ReactNode }) {
 
   return (
     <SkinDataContext value={isFocused ? skinData : deferredSkinData}>
-      {isMounted && children}
+      {/* Keeps the navigator's pointer-events switch from restyling the whole tab. */}
+      <View className="pointer-events-auto flex-1">{isMounted && children}</View>
     </SkinDataContext>
   );
 }

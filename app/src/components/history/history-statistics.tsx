@@ -1,62 +1,25 @@
 import {
   countDaysSince,
   describeSelection,
-  formatAmount,
-  formatCount,
   getWishDate,
   listMatchDates,
   listTopSkins,
   type Appearances,
   type SavedDay,
-  type Skin,
 } from '@vitrine/core';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
 
-import { ItemArt } from '@/components/skin/item-art';
+import { StatisticRow } from '@/components/history/statistic-row';
 import { Meter } from '@/components/ui/meter';
 import { Panel } from '@/components/ui/panel';
 import { Section } from '@/components/ui/section';
-import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { useRouter } from '@/hooks/use-router';
+import { TextButton } from '@/components/ui/text-button';
 import { useSkinData } from '@/hooks/use-skin-data';
 import { usePricedWishlist } from '@/hooks/use-wishlist';
 import { formatShortDate } from '@/services/format-date';
 
-interface StatisticRowProps {
-  /** Undefined while the catalog lacks the skin. */
-  skin: Skin | undefined;
-  dayCount: number;
-  savedDayCount: number;
-  children: ReactNode;
-}
-
-function StatisticRow({ skin, dayCount, savedDayCount, children }: StatisticRowProps) {
-  const { openSkin } = useRouter();
-  const name = skin?.name ?? 'New skin';
-  const frequency = `${formatAmount(dayCount)} of ${formatCount(savedDayCount, 'saved day')}`;
-  return (
-    <Touchable
-      aria-label={`${name}, ${frequency}`}
-      disabled={!skin}
-      onPress={() => skin && openSkin({ skinId: skin.id })}
-      className="flex-row items-center gap-3"
-    >
-      <ItemArt imageUrl={skin?.imageUrl ?? null} tier={null} className="h-11 w-14 rounded-xl" />
-      <View className="flex-1 gap-1.5">
-        <SplitRow>
-          <Text variant="caption" weight="medium" color="carbon" className="shrink">
-            {name}
-          </Text>
-          <Text variant="footnote">{frequency}</Text>
-        </SplitRow>
-        {children}
-      </View>
-    </Touchable>
-  );
-}
+const ENTRY_PAGE_SIZE = 10;
 
 export function HistoryStatistics({
   days,
@@ -67,6 +30,7 @@ export function HistoryStatistics({
 }) {
   const { catalog } = useSkinData();
   const wishlist = usePricedWishlist();
+  const [visibleEntryCount, setVisibleEntryCount] = useState(ENTRY_PAGE_SIZE);
   const topSkins = listTopSkins(appearances);
   return (
     <>
@@ -91,7 +55,7 @@ export function HistoryStatistics({
       {wishlist.length > 0 && (
         <Section title="Your wishlist">
           <Panel role="group" aria-label="Wishlist appearances">
-            {wishlist.map(({ entry, skin }) => (
+            {wishlist.slice(0, visibleEntryCount).map(({ entry, skin }) => (
               <StatisticRow
                 key={entry.id}
                 skin={skin}
@@ -103,6 +67,12 @@ export function HistoryStatistics({
                 </Text>
               </StatisticRow>
             ))}
+            {wishlist.length > visibleEntryCount && (
+              <TextButton
+                label="Show more"
+                onPress={() => setVisibleEntryCount(visibleEntryCount + ENTRY_PAGE_SIZE)}
+              />
+            )}
           </Panel>
         </Section>
       )}

@@ -34,18 +34,19 @@ export function createFakeRiot(clock: Clock) {
     },
   };
 
-  function authenticate({ accessToken }) {
+  function authenticatePlayer({ accessToken }) {
     const [playerId, serialNumber, expiresAt] = accessToken.split('.');
     if (serialNumber < riot.firstValidToken || expiresAt <= clock.now())
       throw new ApiError(401, 'unauthorized');
     return playerId;
   }
 
-  const createRoute = (getReply) => async (credentials) => getReply(authenticate(credentials));
+  const createRoute = (getReply) => async (credentials) =>
+    getReply(authenticatePlayer(credentials));
 
   const api: Partial<ApiClient> = {
     createSession: async (accessToken) => ({
-      playerId: authenticate({ accessToken }),
+      playerId: authenticatePlayer({ accessToken }),
       entitlementToken: 'entitlement',
       region: 'eu',
     }),

@@ -1,5 +1,6 @@
 import { type Migration, Migrator } from 'kysely';
 
+import { describeError } from '../logging';
 import type { Database } from './tables';
 
 /** Applied in name order. Add a new entry for each change; never edit a released one. */
@@ -63,5 +64,6 @@ export async function applyMigrations(database: Database): Promise<void> {
     provider: { getMigrations: async () => MIGRATIONS },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error('Migrating the database at DATABASE_URL failed', { cause: error });
+  if (error)
+    throw new Error(`Migrating the database at DATABASE_URL failed (${describeError(error)})`);
 }

@@ -1,4 +1,4 @@
-@tailwind base;
+/* No base layer: React Native for Web has its own reset, and Tailwind's slows every restyle. */
 @tailwind components;
 @tailwind utilities;
 

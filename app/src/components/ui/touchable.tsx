@@ -18,7 +18,7 @@ export function Touchable({ className, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      className={clsx('active:scale-[0.98] active:opacity-80', className)}
+      className={clsx('active:[transform:scale(0.98)] active:opacity-80', className)}
       onPress={() => {
         void playTapHaptic();
         onPress();

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import {
   addToWishlist,
@@ -46,7 +46,8 @@ test('an offline launch shows the cached store and disables Share', async () => 
 
 test('pull-to-refresh reloads the store', async () => {
   await control.putInDailyStore('Ava', 'Sakura Vandal');
-  await act(() => screen.UNSAFE_getByType('RCTScrollView').props.refreshControl.props.onRefresh());
+  const [homeScrollView] = screen.UNSAFE_getAllByType('RCTScrollView');
+  homeScrollView.props.refreshControl.props.onRefresh();
   await expectText('Sakura Vandal');
 });
 

@@ -3,6 +3,8 @@ import type { Availability, PriceSource } from '@vitrine/core';
 export const UNOFFICIAL_NOTICE =
   'Vitrine is unofficial and not endorsed by Riot Games. It only reads your account, through endpoints that Riot has not approved for this. It sells nothing and grants no items or currency.';
 
+export const CONNECTION_ADVICE = 'Check your connection and try again.';
+
 export const PRICE_SOURCE_NOTES: Record<PriceSource, string> = {
   seen: 'This price was seen in a real Riot store.',
   listed: "This price is from Vitrine's price book.",

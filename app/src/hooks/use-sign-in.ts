@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { CONNECTION_ADVICE } from '@/constants/copy';
 import { RIOT_AUTH_ORIGIN } from '@/constants/riot';
 import { describeFailure } from '@/hooks/use-connection';
 import { useRouter } from '@/hooks/use-router';
@@ -58,7 +59,7 @@ export function useSignIn(): SignInViewProps | null {
     try {
       await session.signIn(tokens, attempt.controller.signal);
     } catch (error) {
-      return failAttempt(describeFailure(error) ?? 'Check your connection and try again.');
+      return failAttempt(describeFailure(error) ?? CONNECTION_ADVICE);
     }
     failureRef.current = null;
     signInFailure.setState(null);

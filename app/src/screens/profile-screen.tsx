@@ -12,7 +12,7 @@ import { PageHeading } from '@/components/ui/page-heading';
 import { Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { ValueRow } from '@/components/ui/split-row';
-import { useAccount } from '@/hooks/use-account';
+import { useIsSignedIn } from '@/hooks/use-account';
 import { useRuntime } from '@/hooks/use-runtime';
 import { QUERY_KEYS } from '@/services/query-keys';
 
@@ -26,7 +26,7 @@ const BATTLE_PASS_DIRECTIONS = (
 
 export function ProfileScreen() {
   const { queryClient } = useRuntime();
-  if (useAccount().status !== 'signedIn') {
+  if (!useIsSignedIn()) {
     return (
       <Screen>
         <PageHeading overline="Guest" title="Profile" />

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { LinkOffIcon, WifiOffIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
+import { CONNECTION_ADVICE } from '@/constants/copy';
 import { useHasPassed } from '@/hooks/use-current-time';
 import { useRouter } from '@/hooks/use-router';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -42,11 +43,7 @@ export function SharedStoreScreen({ route }: RootScreenProps<'SharedStore'>) {
     }
     if (isError) {
       return (
-        <EmptyState
-          icon={WifiOffIcon}
-          title="Could not open this link"
-          message="Check your connection and try again."
-        >
+        <EmptyState icon={WifiOffIcon} title="Could not open this link" message={CONNECTION_ADVICE}>
           <Button label="Retry" onPress={refetch} />
         </EmptyState>
       );

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { WifiOffIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { CONNECTION_ADVICE } from '@/constants/copy';
 import { describeFailure, useIsOffline } from '@/hooks/use-connection';
 import { useResource } from '@/hooks/use-resource';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -50,7 +51,7 @@ export function MarketPage({
           icon={WifiOffIcon}
           isDark={isDark}
           title="Could not load your store"
-          message={reason ?? 'Check your connection and try again.'}
+          message={reason ?? CONNECTION_ADVICE}
         >
           <Button variant={isDark ? 'secondary' : 'primary'} {...retry} />
         </EmptyState>

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CheckIcon, CopyIcon, ShareIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
+import { CONNECTION_ADVICE } from '@/constants/copy';
 import { useAccount } from '@/hooks/use-account';
 import { describeFailure } from '@/hooks/use-connection';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -36,7 +37,7 @@ export function ShareLinkActions({ request }: { request: ShareRequest }) {
         <Banner
           icon={TriangleAlertIcon}
           title="Could not make the link"
-          message={describeFailure(error) ?? 'Check your connection and try again.'}
+          message={describeFailure(error) ?? CONNECTION_ADVICE}
           action={{ label: 'Retry', onPress: refetch }}
         />
       ) : (

@@ -2,50 +2,12 @@ import { createServer, parseSettings } from '@vitrine/server';
 import { onTestFinished, vi } from 'vitest';
 
 import { createTemporaryDatabase, startBackend } from '../../dev/backend';
-import { buildPlayerHeaders, createHttpClient } from '../../dev/load-test/http-client';
+import { connectToServer } from '../support/connect-to-server';
 
 const START_TIME = Date.parse('2026-12-22T12:00:00Z');
 
 /** Background tasks take a few ticks to act. */
 export const waitUntil = (assertion) => vi.waitFor(assertion, { timeout: 20_000, interval: 100 });
-
-function connectToServer(apiUrl, control) {
-  const guest = createHttpClient(apiUrl);
-  return {
-    guest,
-
-    async signIn(login, headerOverrides = {}) {
-      const tokens = await control.mintTokens(login);
-      const client = createHttpClient(apiUrl, {
-        ...buildPlayerHeaders(tokens),
-        ...headerOverrides,
-      });
-
-      async function shareStore(kind, overrides = {}) {
-        const { date } = (await client.get('/store/daily')).body;
-        const { offers } = (await client.get(`/store/${kind}`)).body;
-        return client.post('/share', {
-          kind,
-          date,
-          offerSkinIds: offers.map((offer) => offer.skinId),
-          ...overrides,
-        });
-      }
-
-      return {
-        ...client,
-        tokens,
-        shareStore,
-        createSession: () => client.post('/session', { idToken: tokens.idToken }),
-      };
-    },
-
-    async findSkin(name) {
-      const { body } = await guest.get('/catalog');
-      return body.skins.find((skin) => skin.name === name);
-    },
-  };
-}
 
 /** Starts the stand-in and a server on a database of their own, until the current test ends. */
 export async function startTestApi(settings = {}) {

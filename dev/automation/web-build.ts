@@ -7,6 +7,7 @@ import { execa } from 'execa';
 import sirv from 'sirv';
 
 import { LOOPBACK_HOST } from '../backend/start-backend';
+import { OFFLINE_EXPO_ENVIRONMENT } from '../expo-environment';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../dist', import.meta.url));
 
@@ -15,7 +16,7 @@ export async function exportWebBuild(): Promise<void> {
   await execa('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
     cwd: new URL('..', import.meta.url),
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: OFFLINE_EXPO_ENVIRONMENT,
   });
 }
 

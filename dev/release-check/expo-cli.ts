@@ -1,5 +1,7 @@
 import { execa } from 'execa';
 
+import { OFFLINE_EXPO_ENVIRONMENT } from '../expo-environment';
+
 /** A reserved name that is only written into the config. No request is sent to it. */
 export const API_HOST = 'vitrine.example';
 
@@ -9,7 +11,7 @@ export async function runExpo(args: string[], apiUrl = `https://${API_HOST}`): P
     // From any other working directory, NativeWind silently emits no styles.
     cwd: new URL('../../app/', import.meta.url),
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', VITRINE_API_URL: apiUrl },
+    env: { ...OFFLINE_EXPO_ENVIRONMENT, VITRINE_API_URL: apiUrl },
   });
   return stdout;
 }

@@ -3,6 +3,7 @@ import { execa } from 'execa';
 import waitFor from 'p-wait-for';
 
 import type { Backend } from '../backend';
+import { OFFLINE_EXPO_ENVIRONMENT } from '../expo-environment';
 
 const STARTUP_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -14,8 +15,7 @@ export function startMetro(port: number, { apiUrl, standInUrl }: Backend) {
     reject: false,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...OFFLINE_EXPO_ENVIRONMENT,
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_STAND_IN_URL: standInUrl,

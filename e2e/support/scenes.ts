@@ -30,7 +30,7 @@ async function closeSheet(phone: Phone) {
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-/** Each scene starts as a guest on Home. Together they reach every screen in every state. */
+/** Each scene starts as a guest on Home. */
 export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = {
   async 'empty screens'({ phone, captureScreen }) {
     await captureScreen('home-guest');
